@@ -1,0 +1,13 @@
+// Metro resolves an imported asset to its numeric id in the asset registry.
+declare module '*.wav' {
+  const assetId: number;
+  export default assetId;
+}
+declare module '*.png' {
+  const assetId: number;
+  export default assetId;
+}
+declare module '*.pdf' {
+  const assetId: number;
+  export default assetId;
+}

@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+import { useServices, useSetting } from './hooks/useServices';
+import { Notice } from './Notice';
+
+/** Shows that "Alert only these" is in force, and clears it with one tap. */
+export function AlertScopeNotice(): ReactElement | null {
+  const { alertScope } = useServices();
+  const isRestricted = useSetting('alertScope') === 'query';
+  const alertQuery = useSetting('alertQuery');
+  if (!isRestricted) return null;
+  return (
+    <Notice
+      tone="warning"
+      icon="filter-check"
+      title="Alerting only these"
+      message={alertQuery}
+      actions={[{ label: 'Alert all', onPress: alertScope.clear }]}
+    />
+  );
+}

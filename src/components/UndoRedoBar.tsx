@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { RADII } from '../theme/metrics';
+import { ActionButton } from './ActionButton';
+import { Card } from './Card';
+import { useLibrary, useServices } from './hooks/useServices';
+
+/** Names what Undo and Redo will do. Renders nothing while there is no history. */
+export function UndoRedoBar(): ReactElement | null {
+  const { changes } = useServices();
+  const undoLabel = useLibrary(({ undoStack }) => undoStack[undoStack.length - 1]?.label);
+  const redoLabel = useLibrary(({ redoStack }) => redoStack[redoStack.length - 1]?.label);
+  if (undoLabel === undefined && redoLabel === undefined) return null;
+  return (
+    <Card style={styles.bar}>
+      <ActionButton
+        variant="text"
+        icon="undo"
+        label={undoLabel === undefined ? 'Undo' : `Undo ${undoLabel}`}
+        isDisabled={undoLabel === undefined}
+        onPress={changes.undo}
+      />
+      <ActionButton
+        variant="text"
+        icon="redo"
+        label={redoLabel === undefined ? 'Redo' : `Redo ${redoLabel}`}
+        isDisabled={redoLabel === undefined}
+        onPress={changes.redo}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    alignSelf: 'flex-start',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    paddingVertical: 0,
+    paddingHorizontal: 8,
+    borderRadius: RADII.row,
+  },
+});

@@ -1,0 +1,21 @@
+import type { SoundId, SystemSoundId } from '../domain/model/sound';
+
+export interface SoundRequest {
+  readonly soundId: SoundId | SystemSoundId;
+  readonly loop: boolean;
+  readonly playbackRate: number;
+  /**
+   * Called about once a second during playback, from native status events. It is the only clock
+   * that runs in the Android background when no fix arrives.
+   */
+  readonly onProgress?: () => void;
+  /** Called once when the sound ends or fails; not after `stop` or a later `play`. */
+  readonly onEnd?: () => void;
+}
+
+/** Plays one sound at a time, ducks other audio meanwhile, and always releases it. */
+export interface SoundPlayer {
+  /** Replaces the current sound. Mixes with other audio when audio focus is refused. */
+  play(request: SoundRequest): void;
+  stop(): void;
+}

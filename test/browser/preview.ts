@@ -1,0 +1,38 @@
+import { test as baseTest, expect, type Page } from '@playwright/test';
+import type {} from '../../dev/browser/previewApi';
+
+const BUNDLE_TIMEOUT_MS = 240_000;
+
+/** A test that fails when the page logs a warning or an error. */
+export const test = baseTest.extend({
+  page: async ({ page }, runTest) => {
+    const messages: string[] = [];
+    page.on('pageerror', (error) => messages.push(error.message));
+    page.on('console', (message) => {
+      // The software renderer reports its own performance hints as page warnings.
+      const isDriverHint = /GL Driver Message|WebGL/.test(message.text());
+      const isProblem = message.type() === 'warning' || message.type() === 'error';
+      if (isProblem && !isDriverHint) messages.push(message.text());
+    });
+    await runTest(page);
+    expect(messages).toEqual([]);
+  },
+});
+
+interface PreviewOptions {
+  readonly isFirstRun?: boolean;
+  readonly tier?: 'free' | 'full';
+}
+
+/** Opens the preview without its control panel and without a position. */
+export async function openPreview(page: Page, options: PreviewOptions = {}): Promise<void> {
+  const { isFirstRun = false, tier = 'free' } = options;
+  // Fast Refresh would reload the page when a file is saved during the test.
+  await page.routeWebSocket(/.*/, () => undefined);
+  await page.goto(`/?bare&tier=${tier}${isFirstRun ? '' : '&skipOnboarding'}`);
+  await page.getByRole('button').first().waitFor({ timeout: BUNDLE_TIMEOUT_MS });
+}
+
+export async function openTab(page: Page, name: string): Promise<void> {
+  await page.getByRole('tab', { name }).click();
+}

@@ -1,0 +1,29 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { App } from '../../src/App';
+import { flushPromises, startServices, type StartOptions, type TestContext } from './startServices';
+
+interface RenderOptions extends StartOptions {
+  readonly isFirstRun?: boolean;
+  /** Runs before the first render, to add points or change settings. */
+  readonly prepare?: (context: TestContext) => void;
+}
+
+/** Renders the whole app on stand-ins. It opens on Home unless `isFirstRun` is set. */
+export async function renderApp(options: RenderOptions = {}): Promise<TestContext> {
+  const context = await startServices(options);
+  if (!options.isFirstRun) context.services.settings.setState({ hasCompletedOnboarding: true });
+  options.prepare?.(context);
+  await render(<App services={context.services} />);
+  await act(flushPromises);
+  return context;
+}
+
+/** Presses the control with this accessible name, and waits for the work that it starts. */
+export async function pressControl(name: string | RegExp, role = 'button'): Promise<void> {
+  await fireEvent.press(await screen.findByRole(role, { name }));
+  await act(flushPromises);
+}
+
+export async function openTab(name: 'Home' | 'Radar' | 'List' | 'Map' | 'Settings'): Promise<void> {
+  await pressControl(name, 'tab');
+}
