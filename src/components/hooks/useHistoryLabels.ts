@@ -1,0 +1,14 @@
+import { useLibrary } from './useServices';
+
+interface HistoryLabels {
+  readonly undoLabel?: string;
+  readonly redoLabel?: string;
+}
+
+/** The labels of the change sets that Undo and Redo would apply; absent for an empty stack. */
+export function useHistoryLabels(): HistoryLabels {
+  return {
+    undoLabel: useLibrary(({ undoStack }) => undoStack[undoStack.length - 1]?.label),
+    redoLabel: useLibrary(({ redoStack }) => redoStack[redoStack.length - 1]?.label),
+  };
+}
