@@ -1,5 +1,7 @@
 export type FileFormat = 'txt' | 'ov2' | 'rupi' | 'gpx' | 'kml' | 'zip' | 'native';
 
+export const NATIVE_FILE_VERSION = 1;
+
 export interface FormatChoice {
   readonly value: FileFormat;
   readonly label: string;

@@ -80,3 +80,9 @@ export interface ReadResult {
   /** Present for a native file. Its points also go to `onPoints`, after the whole is validated. */
   readonly library?: NativeLibrary;
 }
+
+/** What the reader of one format adds to the counts that `PointCollector` keeps. */
+export type ReaderResult = Pick<ReadResult, 'encoding' | 'table' | 'emptyReason' | 'library'>;
+
+/** For building a record field by field, which is faster on Hermes than spreading. */
+export type Mutable<TRecord> = { -readonly [TKey in keyof TRecord]: TRecord[TKey] };

@@ -1,0 +1,124 @@
+import type { ColumnMapping, TableLayout } from '../types';
+import {
+  getCell,
+  hasDecimalPair,
+  hasDecimals,
+  hasNumberPair,
+  isBlankRow,
+  isCommentRow,
+  isNumber,
+} from './cells';
+import {
+  addDefaultNameColumn,
+  addHeaderColumns,
+  detectPositionalColumns,
+  findHeaderCoordinates,
+  mergeColumns,
+} from './detectColumns';
+import type { DelimitedSample } from './detectDelimiter';
+import type { Row } from './splitRows';
+
+export interface DetectedLayout {
+  readonly table: TableLayout;
+  /** Zero-based; -1 without a header. */
+  readonly headerRowIndex: number;
+  /** Set when reading would be a guess: says what the user has to choose or correct. */
+  readonly ambiguity?: string;
+}
+
+export function detectLayout(
+  sample: DelimitedSample,
+  chosenColumns: ColumnMapping | undefined,
+): DetectedLayout {
+  const headerRowIndex = findHeaderRowIndex(sample.rows);
+  const header = sample.rows[headerRowIndex];
+  const bodyRows = sample.rows.slice(headerRowIndex + 1);
+  const dataRows = bodyRows.filter(hasNumberPair);
+
+  const namedColumns = header && findHeaderCoordinates(header);
+  const detectedColumns = namedColumns
+    ? addDefaultNameColumn(addHeaderColumns(namedColumns, header), dataRows)
+    : addHeaderColumns(detectPositionalColumns(dataRows), header ?? []);
+  const table: TableLayout = {
+    columns: chosenColumns ? mergeColumns(chosenColumns, detectedColumns) : detectedColumns,
+    headerNames: header?.map((name) => name.trim()),
+    sampleCells: selectSampleCells(dataRows.length > 0 ? dataRows : bodyRows, header),
+  };
+
+  if (chosenColumns) return { table, headerRowIndex };
+  if (sample.delimiter === ',' && hasSplitDecimals(dataRows, table)) {
+    const ambiguity =
+      'Commas seem to separate both the columns and the decimals in this file. Save it with decimal points, or with semicolons between the columns.';
+    return { table, headerRowIndex, ambiguity };
+  }
+  if (!namedColumns && hasCoordinatesElsewhere(dataRows, table)) {
+    const ambiguity =
+      'This file doesn’t say which columns hold the coordinates. Choose the longitude and latitude columns.';
+    return { table, headerRowIndex, ambiguity };
+  }
+  return { table, headerRowIndex };
+}
+
+/**
+ * The header precedes the data, possibly among titles, or as a comment. A row that names the
+ * coordinates is preferred to a row that merely has a name above every column.
+ */
+function findHeaderRowIndex(rows: readonly Row[]): number {
+  const firstDataRow = rows.find(hasDecimalPair) ?? rows.find(hasNumberPair);
+  const leadingRows = firstDataRow ? rows.slice(0, rows.indexOf(firstDataRow)) : rows;
+  const namingRows = leadingRows.filter((row) => findHeaderCoordinates(row) !== undefined);
+  const fittingRows = namingRows.filter((row) => hasNumericCoordinates(row, rows));
+
+  const header =
+    fittingRows.find((row) => !isCommentRow(row)) ??
+    fittingRows[0] ??
+    namingRows.find((row) => !isCommentRow(row)) ??
+    leadingRows.find((row) => firstDataRow && isTextAboveEveryCell(row, firstDataRow));
+  return header ? rows.indexOf(header) : -1;
+}
+
+function hasNumericCoordinates(header: Row, rows: readonly Row[]): boolean {
+  const { lon, lat } = findHeaderCoordinates(header) ?? {};
+  return rows.some((row) => isNumber(getCell(row, lon)) && isNumber(getCell(row, lat)));
+}
+
+/** A data row with faulty coordinates has digits or empty cells, and is no header. */
+function isTextAboveEveryCell(row: Row, dataRow: Row): boolean {
+  return (
+    !isCommentRow(row) &&
+    dataRow.every((cell, index) => cell.trim() === '' || /^\D+$/.test(getCell(row, index)))
+  );
+}
+
+function selectSampleCells(rows: readonly Row[], header: Row | undefined): string[] {
+  const contentRows = rows.filter((row) => !isBlankRow(row) && !isCommentRow(row));
+  const columnCount = Math.max(header?.length ?? 0, ...contentRows.map((row) => row.length));
+  return Array.from(
+    { length: columnCount },
+    (_, index) => contentRows.map((row) => getCell(row, index)).find((cell) => cell !== '') ?? '',
+  );
+}
+
+/** `11,5,48,1,Name` would be read as longitude 11 and latitude 5. */
+function hasSplitDecimals(rows: readonly Row[], { columns, headerNames }: TableLayout): boolean {
+  const first = Math.min(columns.lon, columns.lat);
+  const splitRows = rows.filter(
+    (row) =>
+      row.length > (headerNames?.length ?? 0) &&
+      /^-?\d{1,3},\d+, ?-?\d{1,3},\d+$/.test(
+        row
+          .slice(first, first + 4)
+          .join(',')
+          .trim(),
+      ),
+  );
+  return splitRows.length > rows.length / 2;
+}
+
+/** `7,48.1,11.5` would be read as longitude 7; which of the two others is the longitude is open. */
+function hasCoordinatesElsewhere(rows: readonly Row[], { columns }: TableLayout): boolean {
+  const hasDecimalsInBoth = [columns.lon, columns.lat].every((index) =>
+    rows.some((row) => hasDecimals(getCell(row, index))),
+  );
+  return !hasDecimalsInBoth && rows.some(hasDecimalPair);
+}

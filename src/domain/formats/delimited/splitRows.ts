@@ -1,0 +1,79 @@
+import Papa from 'papaparse';
+
+export const DELIMITERS = ['|', ';', '\t', ','] as const;
+export type Delimiter = (typeof DELIMITERS)[number];
+
+export type Row = readonly string[];
+
+export interface RowChunk {
+  readonly rows: readonly Row[];
+  /** Index in the text at which the next chunk starts. */
+  readonly endIndex: number;
+}
+
+const CHUNK_LENGTH = 32_768;
+/** CR CR LF, which some camera lists use, is one line break. */
+const LINE_BREAK = /\r\r?\n|\r|\n/g;
+const CARRIAGE_RETURN_BREAK = /\r\r?\n|\r/g;
+
+/** Splits the next `CHUNK_LENGTH` characters or so, ending with a whole row, into cells. */
+export function splitRows(text: string, startIndex: number, delimiter: Delimiter): RowChunk {
+  const lineEndIndex = findLineEnd(text, startIndex + CHUNK_LENGTH);
+  const lines = sliceLines(text, startIndex, lineEndIndex);
+  if (!lines.includes(' "')) {
+    const { data, errors } = parseLines(lines, delimiter);
+    if (errors.length === 0) return { rows: data, endIndex: lineEndIndex };
+  }
+
+  // papaparse ignores a quote after a space, and lets an unmatched quote consume the next rows.
+  const quotedField = createQuotedFieldPattern(delimiter);
+  const endIndex = findRowEnd(text, quotedField, startIndex, lineEndIndex);
+  const repairedLines = sliceLines(text, startIndex, endIndex).replace(quotedField, repairField);
+  return { rows: parseLines(repairedLines, delimiter).data, endIndex };
+}
+
+function parseLines(lines: string, delimiter: Delimiter): Papa.ParseResult<string[]> {
+  const result = Papa.parse<string[]>(lines, { delimiter, newline: '\n' });
+  if (lines.endsWith('\n')) result.data.pop();
+  return result;
+}
+
+function sliceLines(text: string, startIndex: number, endIndex: number): string {
+  const lines = text.slice(startIndex, endIndex);
+  return lines.includes('\r') ? lines.replace(CARRIAGE_RETURN_BREAK, '\n') : lines;
+}
+
+/** Returns the index after the first line break at or after `fromIndex`. */
+function findLineEnd(text: string, fromIndex: number): number {
+  LINE_BREAK.lastIndex = fromIndex;
+  return LINE_BREAK.test(text) ? LINE_BREAK.lastIndex : text.length;
+}
+
+/**
+ * Matches a field that starts with a quote. It captures the preceding delimiter, and then either
+ * a correctly quoted field or a field whose quotes are part of its text.
+ */
+function createQuotedFieldPattern(delimiter: Delimiter): RegExp {
+  const quoted = `("[^"]*(?:""[^"]*)*") *(?=[${delimiter}]|$)`;
+  const literal = `("[^${delimiter}\\r\\n]*)`;
+  return new RegExp(`(^|[${delimiter}]) *(?:${quoted}|${literal})`, 'gm');
+}
+
+function repairField(_match: string, prefix: string, quoted?: string, literal = ''): string {
+  return prefix + (quoted ?? `"${literal.replace(/"/g, '""')}"`);
+}
+
+/** Moves `lineEndIndex` forward while it lies inside a quoted field that spans lines. */
+function findRowEnd(
+  text: string,
+  quotedField: RegExp,
+  startIndex: number,
+  lineEndIndex: number,
+): number {
+  let endIndex = lineEndIndex;
+  quotedField.lastIndex = startIndex;
+  while ((quotedField.exec(text)?.index ?? endIndex) < endIndex) {
+    if (quotedField.lastIndex >= endIndex) endIndex = findLineEnd(text, quotedField.lastIndex);
+  }
+  return endIndex;
+}

@@ -1,0 +1,98 @@
+import { forEachBatch, scaleProgress, type Job } from '../../jobs/job';
+import { UNCATEGORISED, type Category } from '../../model/category';
+import type { Point } from '../../model/point';
+import { UserFacingError } from '../../model/UserFacingError';
+import { formatInteger } from '../../text/format';
+import { NATIVE_FILE_VERSION } from '../fileFormats';
+import type { PointCollector } from '../PointCollector';
+import type { ReaderResult } from '../types';
+import { FieldError, isRecord, type JsonRecord } from './fieldRules';
+import { parseJsonInChunks } from './parseJsonInChunks';
+import { validateCategory, validatePoint } from './validateRecords';
+
+interface NativeDocument {
+  readonly categories: readonly unknown[];
+  readonly points: readonly unknown[];
+}
+
+/** Validates the whole file before the first point goes to `collector`. */
+export function* readNativeFile(text: string, collector: PointCollector): Job<ReaderResult> {
+  const file = validateDocument(yield* scaleProgress(parseJsonInChunks(text), 0, 0.5));
+  const categories = yield* scaleProgress(validateCategories(file.categories), 0.5, 0.5);
+  const points = yield* scaleProgress(validatePoints(file.points, categories), 0.5, 0.9);
+
+  const delivery = forEachBatch(points, (batch) => collector.addValidPoints(batch));
+  yield* scaleProgress(delivery, 0.9, 1);
+  return { library: { categories, points }, emptyReason: 'This Roadcue file holds no points.' };
+}
+
+function validateDocument(value: unknown): NativeDocument {
+  const { version, categories, points }: JsonRecord = isRecord(value) ? value : {};
+  if (typeof version === 'number' && version > NATIVE_FILE_VERSION && points !== undefined) {
+    throw new UserFacingError(
+      `This file is from a newer Roadcue (file version ${version}). Update the app to import it.`,
+    );
+  }
+  if (version !== NATIVE_FILE_VERSION || !Array.isArray(categories) || !Array.isArray(points)) {
+    throw new UserFacingError(
+      `This JSON file isn’t a Roadcue export: it needs “version”: ${NATIVE_FILE_VERSION} and the lists “categories” and “points”. From other apps, export GPX, KML or CSV.`,
+    );
+  }
+  return { categories, points };
+}
+
+function validateCategories(values: readonly unknown[]): Job<Category[]> {
+  const ids = new Set<string>();
+  const names = new Set<string>();
+  return validateList(values, 'Category', (record) => {
+    const category = validateCategory(record);
+    addUniqueValue(ids, category.id, 'id');
+    addUniqueValue(names, category.name.toLowerCase(), 'name');
+    if (category.id === UNCATEGORISED.id && category.name !== UNCATEGORISED.name) {
+      throw new FieldError(`the id “${category.id}” is reserved for “${UNCATEGORISED.name}”`);
+    }
+    return category;
+  });
+}
+
+function validatePoints(values: readonly unknown[], categories: readonly Category[]): Job<Point[]> {
+  const categoryIds = new Set([UNCATEGORISED.id, ...categories.map(({ id }) => id)]);
+  const ids = new Set<string>();
+  return validateList(values, 'Point', (record, index) => {
+    const point = validatePoint(record, index);
+    addUniqueValue(ids, point.id, 'id');
+    if (!categoryIds.has(point.categoryId)) {
+      throw new FieldError(`its category “${point.categoryId}” is not in the file`);
+    }
+    return point;
+  });
+}
+
+function addUniqueValue(values: Set<string>, value: string, field: string): void {
+  const previousSize = values.size;
+  if (values.add(value).size === previousSize) {
+    throw new FieldError(`the ${field} “${value}” is used twice`);
+  }
+}
+
+/** Adds the position of the failing record to a `FieldError`. */
+function* validateList<TRecord>(
+  values: readonly unknown[],
+  label: string,
+  validateRecord: (record: JsonRecord, index: number) => TRecord,
+): Job<TRecord[]> {
+  const records: TRecord[] = [];
+  try {
+    yield* forEachBatch(values, (batch) => {
+      for (const value of batch) {
+        if (!isRecord(value)) throw new FieldError('it is not an object');
+        records.push(validateRecord(value, records.length));
+      }
+    });
+  } catch (error) {
+    if (!(error instanceof FieldError)) throw error;
+    const position = formatInteger(records.length + 1);
+    throw new UserFacingError(`${label} ${position} in this file is invalid: ${error.message}.`);
+  }
+  return records;
+}

@@ -1,0 +1,80 @@
+import type { Job } from '../../jobs/job';
+import { parseDecimal } from '../../text/parseDecimal';
+import type { PointCollector, PointEntry } from '../PointCollector';
+import type { ReaderResult } from '../types';
+import { createExtendedDataReader } from './readExtendedData';
+import { findChildren, getChildText, readXmlItems, type XmlElement } from './xmlElements';
+
+const PLACEMARKS = {
+  itemName: 'Placemark',
+  omittedNames: ['LineString', 'LinearRing', 'Polygon', 'Track', 'Style', 'styleUrl', 'LookAt'],
+};
+
+type Position = Pick<PointEntry, 'lon' | 'lat'>;
+
+export function* readKml(text: string, collector: PointCollector): Job<ReaderResult> {
+  const readExtendedData = createExtendedDataReader();
+  let row = 0;
+
+  const readPlacemark = (placemark: XmlElement): void => {
+    row++;
+    const position = selectPosition(findPositions(placemark));
+    if (!position) {
+      collector.skipRow(row, 'placemark without a point');
+      return;
+    }
+    const { extra, speedLimit, direction } = readExtendedData(placemark);
+    const { lon, lat } = position;
+    const name = getChildText(placemark, 'name');
+    const note = getChildText(placemark, 'description');
+    collector.addEntry(row, { lon, lat, name, note, extra, speedLimit, direction }, 'kml');
+  };
+
+  const outerNames = yield* readXmlItems(text, PLACEMARKS, (placemarks) => {
+    placemarks.forEach(readPlacemark);
+    collector.flushBatch();
+  });
+  return { emptyReason: describeEmptyFile(outerNames) };
+}
+
+function findPositions(parent: XmlElement): Position[] {
+  const positions = findChildren(parent, 'Point').map(readPosition);
+  const groups = findChildren(parent, 'MultiGeometry');
+  return groups.length === 0 ? positions : positions.concat(groups.flatMap(findPositions));
+}
+
+/** Returns the first valid position, or else the first, so that its fault is reported. */
+function selectPosition(positions: readonly Position[]): Position | undefined {
+  return (positions.length > 1 ? positions.find(isValidPosition) : undefined) ?? positions[0];
+}
+
+function isValidPosition({ lon, lat }: Position): boolean {
+  const getMagnitude = (value: Position['lon']): number =>
+    Math.abs(parseDecimal(String(value)) ?? Infinity);
+  return getMagnitude(lon) <= 180 && getMagnitude(lat) <= 90;
+}
+
+/** Reads the first `lon,lat[,altitude]` tuple; real files put spaces around its commas. */
+function readPosition(point: XmlElement): Position {
+  const text = getChildText(point, 'coordinates');
+  const values = /\s/.test(text) ? text.split(',').map(trimText).join(',').split(/\s/)[0] : text;
+  const parts = (values ?? '').split(',');
+  // More than three values are decimal commas: `11,5,48,1` is not longitude 11, latitude 5.
+  if (parts.length > 3 && !text.includes('.')) {
+    return { lon: parts.slice(0, 2).join(','), lat: parts.slice(2, 4).join(',') };
+  }
+  return { lon: parts[0] ?? '', lat: parts[1] ?? '' };
+}
+
+function trimText(text: string): string {
+  return text.trim();
+}
+
+function describeEmptyFile(outerNames: ReadonlySet<string>): string {
+  if (outerNames.has('NetworkLink')) {
+    return 'This file only links to a map on the internet. Export that map again with its data, not as a network link.';
+  }
+  return outerNames.has('Placemark')
+    ? 'No placemark in this file is a point with valid coordinates. Lines, areas and addresses can’t be imported.'
+    : 'This KML file holds no placemarks.';
+}
