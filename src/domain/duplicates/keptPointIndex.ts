@@ -3,7 +3,7 @@ import type { Point } from '../model/point';
 
 /** Larger cells need fewer lookups per point, and hold more kept points to compare. */
 const CELL_SIZE_IN_RADII = 16;
-/** Keeps the cell coordinates far inside the precision of a double. */
+/** Keeps the cell coordinates within 31 bits. */
 const MIN_RADIUS_M = 0.001;
 
 export interface KeptPointIndex {
@@ -17,22 +17,20 @@ export interface KeptPointIndex {
  * number of them and a lookup takes constant time for any input.
  */
 export function createKeptPointIndex(capacity: number, radiusM: number): KeptPointIndex {
-  const { sin, cos, floor, imul } = Math;
+  const { sin, cos } = Math;
   const cellSizeM = Math.max(radiusM, MIN_RADIUS_M) * CELL_SIZE_IN_RADII;
   const earthRadiusInCells = METERS_PER_DEGREE / RADIANS_PER_DEGREE / cellSizeM;
+  // Makes every coordinate positive, so that `| 0` rounds down; on Hermes it beats `Math.floor`.
+  const originOffset = earthRadiusInCells + 1;
   const radiusInCells = 1 / CELL_SIZE_IN_RADII;
   const radiusDeg = radiusM / METERS_PER_DEGREE;
 
   // Each bucket is a linked list of entry numbers. Entry n is `points[n - 1]`; 0 ends the list.
-  const hashBitCount = Math.ceil(Math.log2(capacity + 1)) + 2;
-  const firstEntries = new Int32Array(2 ** hashBitCount);
+  // A hash collision only adds candidates, which the distance check rejects.
+  const bucketMask = 4 * 2 ** Math.ceil(Math.log2(capacity + 1)) - 1;
+  const firstEntries = new Int32Array(bucketMask + 1);
   const nextEntries = new Int32Array(capacity + 1);
   const points: Point[] = [];
-
-  /** Multiplicative hashing. A collision only adds candidates, which the distance check rejects. */
-  function getBucket(cellX: number, cellY: number, cellZ: number): number {
-    return imul(cellX * 7919 + cellY * 104_729 + cellZ, 0x9e3779b1) >>> (32 - hashBitCount);
-  }
 
   /** Returns the nearest of `nearest` and the points in the list that starts at `firstEntry`. */
   function findNearestInList(point: Point, firstEntry: number, nearest?: Point): Point | undefined {
@@ -55,22 +53,22 @@ export function createKeptPointIndex(capacity: number, radiusM: number): KeptPoi
     const latRad = point.lat * RADIANS_PER_DEGREE;
     const lonRad = point.lon * RADIANS_PER_DEGREE;
     const axisDistance = earthRadiusInCells * cos(latRad);
-    const x = axisDistance * cos(lonRad);
-    const y = axisDistance * sin(lonRad);
-    const z = earthRadiusInCells * sin(latRad);
+    const x = originOffset + axisDistance * cos(lonRad);
+    const y = originOffset + axisDistance * sin(lonRad);
+    const z = originOffset + earthRadiusInCells * sin(latRad);
 
     let nearest: Point | undefined;
-    for (let cellX = floor(x - radiusInCells); cellX <= x + radiusInCells; cellX++) {
-      for (let cellY = floor(y - radiusInCells); cellY <= y + radiusInCells; cellY++) {
-        for (let cellZ = floor(z - radiusInCells); cellZ <= z + radiusInCells; cellZ++) {
-          const firstEntry = firstEntries[getBucket(cellX, cellY, cellZ)];
+    for (let cellX = (x - radiusInCells) | 0; cellX <= x + radiusInCells; cellX++) {
+      for (let cellY = (y - radiusInCells) | 0; cellY <= y + radiusInCells; cellY++) {
+        for (let cellZ = (z - radiusInCells) | 0; cellZ <= z + radiusInCells; cellZ++) {
+          const firstEntry = firstEntries[hashCell(cellX, cellY, cellZ) & bucketMask];
           if (firstEntry) nearest = findNearestInList(point, firstEntry, nearest);
         }
       }
     }
     if (nearest) return nearest;
 
-    const bucket = getBucket(floor(x), floor(y), floor(z));
+    const bucket = hashCell(x | 0, y | 0, z | 0) & bucketMask;
     const newEntry = points.push(point);
     nextEntries[newEntry] = firstEntries[bucket] ?? 0;
     firstEntries[bucket] = newEntry;
@@ -78,4 +76,9 @@ export function createKeptPointIndex(capacity: number, radiusM: number): KeptPoi
   }
 
   return { findNearestOrAdd };
+}
+
+/** The prime factors spread neighbouring cells over the buckets. */
+function hashCell(cellX: number, cellY: number, cellZ: number): number {
+  return cellX * 7919 + cellY * 104_729 + cellZ;
 }

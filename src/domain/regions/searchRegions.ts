@@ -5,7 +5,7 @@ import type { Region } from './region';
 const INDEX_BATCH_SIZE = 200;
 /** Dropped, so that "U.K." equals "UK" and "Saint George’s" equals "Saint Georges". */
 const IGNORED_CHARACTERS = /['‘’ʻʼ`.]/g;
-const WORD_SEPARATORS = /[\s,()/\-–]+/g;
+const WORD_SEPARATORS = /[\s,()|/\-–]+/g;
 const CAPITAL_LETTERS = /[A-Z]/g;
 
 /** Each text is normalised, and each word in it follows a space, so " ab" finds a word's start. */

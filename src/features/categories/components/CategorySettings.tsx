@@ -23,11 +23,12 @@ export function CategorySettings({ category }: { readonly category: Category }):
 
   function previewCategory(): void {
     previewAlert(category);
-    if (category.mute) snackbar.show({ text: 'This category is muted, so it makes no sound.' });
+    if (category.mute)
+      snackbar.show({ text: 'This category is muted, so you will not hear this on the road.' });
   }
 
   function previewSound(changes: SoundChanges): void {
-    previewAlert({ ...category, ...changes, mute: false, speak: false, vibrate: false });
+    previewAlert({ ...category, ...changes, speak: false, vibrate: false });
   }
 
   return (
