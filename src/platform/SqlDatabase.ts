@@ -9,7 +9,11 @@ export interface SqlDatabase {
   close(): Promise<void>;
 }
 
+export type DatabaseDirectory = 'documents' | 'cache';
+
 export interface SqlDatabaseProvider {
   /** The phone's backup includes `documents` and excludes `cache`. */
-  open(fileName: string, directory: 'documents' | 'cache'): Promise<SqlDatabase>;
+  open(fileName: string, directory: DatabaseDirectory): Promise<SqlDatabase>;
+  /** Renames a closed database in `documents`, together with its journal files. */
+  rename(fileName: string, newFileName: string): Promise<void>;
 }

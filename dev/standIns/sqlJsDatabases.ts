@@ -1,0 +1,156 @@
+import type { Database, SqlJsStatic } from 'sql.js';
+import type { SqlDatabase, SqlDatabaseProvider, SqlValue } from '../../src/platform/SqlDatabase';
+
+const DAMAGED_BYTE_COUNT = 4096;
+
+/** Keeps the databases in `documents` beyond the life of the page. */
+export interface DatabasePersistence {
+  load(fileName: string): Promise<Uint8Array | undefined>;
+  save(fileName: string, bytes: Uint8Array): void;
+}
+
+/** Runs before each statement. It throws to fail the statement, or returns a promise to delay it. */
+export type StatementInterceptor = (fileName: string, sql: string) => void | Promise<void>;
+
+export interface SqlJsDatabases extends SqlDatabaseProvider {
+  setInterceptor(interceptor: StatementInterceptor | undefined): void;
+  /** While true, every statement that changes rows fails as it does on a full disk. */
+  setDiskFull(isFull: boolean): void;
+  /**
+   * Simulates process death: open transactions are lost, open connections stop responding, and the
+   * interceptor is removed.
+   */
+  restart(): void;
+  /** Overwrites 4 kB of a file, by default the part that holds its header. */
+  damage(fileName: string, byteOffset?: number): void;
+  getFileNames(): string[];
+  /** The committed content of a file. It rolls back an open transaction. */
+  readFile(fileName: string): Uint8Array;
+}
+
+/** Real SQLite, compiled to WebAssembly, with its files in memory. */
+export function createSqlJsDatabases(
+  loadSqlJs: () => Promise<SqlJsStatic>,
+  persistence?: DatabasePersistence,
+): SqlJsDatabases {
+  /** A file is a `Database` while it is in use, and bytes otherwise. */
+  const files = new Map<string, Database | Uint8Array>();
+  let interceptor: StatementInterceptor | undefined;
+  let isDiskFull = false;
+  let restartCount = 0;
+
+  function readFile(fileName: string): Uint8Array {
+    const file = files.get(fileName);
+    if (!file) throw new Error(`No such database: fileName=${fileName}`);
+    if (!('export' in file)) return file.slice();
+    if (isInTransaction(file)) file.run('ROLLBACK');
+    return file.export();
+  }
+
+  function unloadFile(fileName: string): Uint8Array {
+    const file = files.get(fileName);
+    const bytes = readFile(fileName);
+    if (file && 'export' in file) file.close();
+    files.set(fileName, bytes);
+    return bytes;
+  }
+
+  function connect(sqlJs: SqlJsStatic, fileName: string, isPersistent: boolean): SqlDatabase {
+    const restartCountAtOpen = restartCount;
+
+    async function runStatement<TResult>(
+      sql: string,
+      run: (database: Database) => TResult,
+    ): Promise<TResult> {
+      if (restartCount === restartCountAtOpen) await interceptor?.(fileName, sql);
+      if (restartCount !== restartCountAtOpen) return new Promise(() => undefined);
+      if (isDiskFull && /^\s*(INSERT|UPDATE|DELETE|REPLACE)/i.test(sql)) {
+        throw new Error('database or disk is full');
+      }
+      const file = files.get(fileName);
+      const database = file && 'export' in file ? file : new sqlJs.Database(file);
+      files.set(fileName, database);
+      return run(database);
+    }
+
+    function runWrite(sql: string, parameters?: SqlValue[]): Promise<void> {
+      return runStatement(sql, (database) => {
+        database.run(sql, parameters);
+        if (persistence && isPersistent && !isInTransaction(database)) {
+          persistence.save(fileName, database.export());
+        }
+      });
+    }
+
+    return {
+      execute: (sql) => runWrite(sql),
+      run: (sql, parameters) => runWrite(sql, [...parameters]),
+      getRows: <TRow>(sql: string, parameters: readonly SqlValue[] = []) =>
+        runStatement(sql, (database) => selectRows(database, sql, parameters) as TRow[]),
+      close() {
+        if (restartCount === restartCountAtOpen && files.has(fileName)) unloadFile(fileName);
+        return Promise.resolve();
+      },
+    };
+  }
+
+  return {
+    readFile,
+    getFileNames: () => Array.from(files.keys()),
+
+    async open(fileName, directory) {
+      const sqlJs = await loadSqlJs();
+      const isPersistent = directory === 'documents';
+      if (!files.has(fileName)) {
+        const bytes = isPersistent ? await persistence?.load(fileName) : undefined;
+        files.set(fileName, files.get(fileName) ?? bytes ?? new Uint8Array());
+      }
+      return connect(sqlJs, fileName, isPersistent);
+    },
+
+    rename(fileName, newFileName) {
+      const bytes = unloadFile(fileName);
+      files.set(newFileName, bytes);
+      files.delete(fileName);
+      persistence?.save(newFileName, bytes);
+      persistence?.save(fileName, new Uint8Array());
+      return Promise.resolve();
+    },
+
+    setInterceptor(value) {
+      interceptor = value;
+    },
+    setDiskFull(isFull) {
+      isDiskFull = isFull;
+    },
+    restart() {
+      restartCount++;
+      interceptor = undefined;
+      for (const fileName of files.keys()) unloadFile(fileName);
+    },
+    damage(fileName, byteOffset = 0) {
+      unloadFile(fileName).fill(0xa5, byteOffset, byteOffset + DAMAGED_BYTE_COUNT);
+    },
+  };
+}
+
+function selectRows(database: Database, sql: string, parameters: readonly SqlValue[]): unknown[] {
+  const statement = database.prepare(sql, [...parameters]);
+  try {
+    const rows: unknown[] = [];
+    while (statement.step()) rows.push(statement.getAsObject());
+    return rows;
+  } finally {
+    statement.free();
+  }
+}
+
+/** sql.js does not expose `sqlite3_get_autocommit`, but BEGIN fails inside a transaction. */
+function isInTransaction(database: Database): boolean {
+  try {
+    database.run('BEGIN; ROLLBACK');
+    return false;
+  } catch {
+    return true;
+  }
+}
