@@ -1,0 +1,78 @@
+import type { Coordinates } from '../geo/coordinates';
+import { forEachBatch, scaleProgress, type Job } from '../jobs/job';
+import { countFreeSlots, type LibrarySnapshot } from './importPlan';
+import { getPositionKey } from './positionKey';
+
+const MIN_FILE_SHARE = 0.5;
+/** Stricter than a majority: Replace would delete a second list that shares the category. */
+const MIN_CATEGORY_SHARE = 2 / 3;
+
+export interface EarlierImport {
+  readonly categoryId: string;
+  /** True when each holds most of the other's positions; false when only the category does. */
+  readonly isUpdate: boolean;
+}
+
+interface CategoryOverlap {
+  readonly categoryId: string;
+  readonly sharedPositionKeys: Set<number>;
+  importedCount: number;
+  sharedImportedCount: number;
+}
+
+/** Finds the category that already holds most of the file's positions. */
+export function* findEarlierImport(
+  filePoints: readonly Coordinates[],
+  library: LibrarySnapshot,
+): Job<EarlierImport | undefined> {
+  if (library.points.length === 0) return undefined;
+  const fileKeys = new Set<number>();
+  const indexJob = forEachBatch(filePoints, (batch) => {
+    for (const point of batch) fileKeys.add(getPositionKey(point));
+  });
+  yield* scaleProgress(indexJob, 0, 0.4);
+  const overlaps = yield* scaleProgress(measureOverlaps(library, fileKeys), 0.4, 1);
+
+  const update = overlaps.find(
+    ({ sharedPositionKeys, importedCount, sharedImportedCount }) =>
+      sharedPositionKeys.size > fileKeys.size * MIN_FILE_SHARE &&
+      importedCount > 0 &&
+      sharedImportedCount >= importedCount * MIN_CATEGORY_SHARE,
+  );
+  if (update) return { categoryId: update.categoryId, isUpdate: true };
+
+  // A category that the tier limit cut short can hold no more of the file than there is room for.
+  const part = overlaps.find(({ sharedPositionKeys, importedCount }) => {
+    const importableCount = Math.min(fileKeys.size, countFreeSlots(library) + importedCount);
+    return sharedPositionKeys.size > importableCount * MIN_FILE_SHARE;
+  });
+  return part && { categoryId: part.categoryId, isUpdate: false };
+}
+
+/** Returns the categories that have points, those that share most positions first. */
+function* measureOverlaps(
+  library: LibrarySnapshot,
+  fileKeys: ReadonlySet<number>,
+): Job<CategoryOverlap[]> {
+  const overlapById = new Map<string, CategoryOverlap>();
+  yield* forEachBatch(library.points, (batch) => {
+    for (const point of batch) {
+      const { categoryId } = point;
+      let overlap = overlapById.get(categoryId);
+      if (!overlap) {
+        const sharedPositionKeys = new Set<number>();
+        overlap = { categoryId, sharedPositionKeys, importedCount: 0, sharedImportedCount: 0 };
+        overlapById.set(categoryId, overlap);
+      }
+      const key = getPositionKey(point);
+      const isShared = fileKeys.has(key);
+      if (isShared) overlap.sharedPositionKeys.add(key);
+      if (point.source === 'manual') continue;
+      overlap.importedCount++;
+      if (isShared) overlap.sharedImportedCount++;
+    }
+  });
+  return Array.from(overlapById.values()).sort(
+    (first, second) => second.sharedPositionKeys.size - first.sharedPositionKeys.size,
+  );
+}

@@ -1,0 +1,57 @@
+import type { ParsedPoint } from '../formats/types';
+import { filterInBatches, forEachBatch, scaleProgress, type Job } from '../jobs/job';
+import type { Category } from '../model/category';
+import { NO_CHANGES } from '../model/changeSet';
+import type { Point } from '../model/point';
+import { countFreeSlots, NO_COUNTS, type ImportPlan, type PlanContext } from './importPlan';
+import { getPositionKey } from './positionKey';
+import { truncatePoints } from './truncatePoints';
+
+/** Adds the points that `category` does not have yet, as far as the tier limit allows. */
+export function* planAppend(
+  filePoints: readonly ParsedPoint[],
+  category: Category,
+  { library, origin }: PlanContext,
+): Job<ImportPlan> {
+  const categoryJob = filterInBatches(library.points, (point) => point.categoryId === category.id);
+  const categoryPoints = yield* scaleProgress(categoryJob, 0, 0.1);
+  const missingPoints = yield* scaleProgress(omitKnownPoints(filePoints, categoryPoints), 0.1, 0.7);
+  const truncateJob = truncatePoints(missingPoints, countFreeSlots(library), origin);
+  const newPoints = yield* scaleProgress(truncateJob, 0.7, 1);
+  return {
+    mode: 'append',
+    targetCategory: category,
+    newPoints,
+    restoredPoints: [],
+    updates: [],
+    deletedPoints: [],
+    categories: NO_CHANGES,
+    counts: {
+      ...NO_COUNTS,
+      added: newPoints.length,
+      unchanged: filePoints.length - missingPoints.length,
+      overLimit: missingPoints.length - newPoints.length,
+    },
+  };
+}
+
+/** Drops the file's points that have the position and the name of one of `knownPoints`. */
+export function* omitKnownPoints(
+  filePoints: readonly ParsedPoint[],
+  knownPoints: readonly Point[],
+): Job<readonly ParsedPoint[]> {
+  if (knownPoints.length === 0) return filePoints;
+  const positionKeysByName = new Map<string, Set<number>>();
+  const indexJob = forEachBatch(knownPoints, (batch) => {
+    for (const point of batch) {
+      const positionKeys = positionKeysByName.get(point.name) ?? new Set();
+      positionKeysByName.set(point.name, positionKeys.add(getPositionKey(point)));
+    }
+  });
+  yield* scaleProgress(indexJob, 0, 0.5);
+  const filterJob = filterInBatches(
+    filePoints,
+    (point) => !positionKeysByName.get(point.name)?.has(getPositionKey(point)),
+  );
+  return yield* scaleProgress(filterJob, 0.5, 1);
+}

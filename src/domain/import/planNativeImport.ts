@@ -1,0 +1,104 @@
+import type { NativeLibrary } from '../formats/types';
+import { filterInBatches, forEachBatch, mapInBatches, scaleProgress, type Job } from '../jobs/job';
+import { UNCATEGORISED, type Category } from '../model/category';
+import { findCategoryByName } from '../model/categoryRules';
+import type { Point } from '../model/point';
+import { countFreeSlots, NO_COUNTS, type ImportPlan, type PlanContext } from './importPlan';
+import { truncatePoints } from './truncatePoints';
+
+/** Append matches points by id and categories by name. Replace exchanges the whole library. */
+export function* planNativeImport(
+  file: NativeLibrary,
+  context: PlanContext,
+  createId: () => string,
+): Job<ImportPlan> {
+  const knownIds = new Set<string>();
+  const indexJob = forEachBatch(context.library.points, (batch) => {
+    for (const { id } of batch) knownIds.add(id);
+  });
+  yield* scaleProgress(indexJob, 0, 0.3);
+  const planJob =
+    context.mode === 'append'
+      ? planNativeAppend(file, context, knownIds, createId)
+      : planNativeReplace(file, context, knownIds);
+  return yield* scaleProgress(planJob, 0.3, 1);
+}
+
+function* planNativeAppend(
+  file: NativeLibrary,
+  { library, origin }: PlanContext,
+  knownIds: ReadonlySet<string>,
+  createId: () => string,
+): Job<ImportPlan> {
+  const newCategories: Category[] = [];
+  const categoryIdByFileId = new Map<string, string>();
+  for (const fileCategory of file.categories) {
+    let category = findCategoryByName(library.categories, fileCategory.name);
+    if (!category) {
+      // The id is taken when the category was renamed after the export.
+      const isIdTaken = library.categories.some(({ id }) => id === fileCategory.id);
+      category = isIdTaken ? { ...fileCategory, id: createId() } : fileCategory;
+      newCategories.push(category);
+    }
+    categoryIdByFileId.set(fileCategory.id, category.id);
+  }
+
+  function assignCategory(point: Point): Point {
+    const categoryId = categoryIdByFileId.get(point.categoryId) ?? point.categoryId;
+    return categoryId === point.categoryId ? point : { ...point, categoryId };
+  }
+
+  const missingJob = filterInBatches(file.points, ({ id }) => !knownIds.has(id));
+  const missingPoints = yield* scaleProgress(missingJob, 0, 0.3);
+  const truncateJob = truncatePoints(missingPoints, countFreeSlots(library), origin);
+  const keptPoints = yield* scaleProgress(truncateJob, 0.3, 0.7);
+  return {
+    mode: 'append',
+    newPoints: [],
+    restoredPoints: yield* scaleProgress(mapInBatches(keptPoints, assignCategory), 0.7, 1),
+    updates: [],
+    deletedPoints: [],
+    categories: { before: [], after: newCategories },
+    counts: {
+      ...NO_COUNTS,
+      added: keptPoints.length,
+      unchanged: file.points.length - missingPoints.length,
+      overLimit: missingPoints.length - keptPoints.length,
+    },
+  };
+}
+
+function* planNativeReplace(
+  file: NativeLibrary,
+  { library, origin }: PlanContext,
+  knownIds: ReadonlySet<string>,
+): Job<ImportPlan> {
+  const capacity = countFreeSlots(library) + library.points.length;
+  const restoredPoints = yield* scaleProgress(
+    truncatePoints(file.points, capacity, origin),
+    0,
+    0.6,
+  );
+  const knownJob = filterInBatches(restoredPoints, ({ id }) => knownIds.has(id));
+  const knownCount = (yield* scaleProgress(knownJob, 0.6, 1)).length;
+
+  const hasUncategorised = file.categories.some(({ id }) => id === UNCATEGORISED.id);
+  const replacedCategories = library.categories.filter(
+    ({ id }) => hasUncategorised || id !== UNCATEGORISED.id,
+  );
+  return {
+    mode: 'replace',
+    newPoints: [],
+    restoredPoints,
+    updates: [],
+    deletedPoints: library.points,
+    categories: { before: replacedCategories, after: file.categories },
+    counts: {
+      added: restoredPoints.length - knownCount,
+      updated: knownCount,
+      unchanged: 0,
+      removed: library.points.length - knownCount,
+      overLimit: file.points.length - restoredPoints.length,
+    },
+  };
+}

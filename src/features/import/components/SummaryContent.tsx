@@ -1,0 +1,92 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { ActionButton } from '../../../components/ActionButton';
+import { Card } from '../../../components/Card';
+import { EmptyState } from '../../../components/EmptyState';
+import { useLibrary, useServices, useSetting } from '../../../components/hooks/useServices';
+import { Notice } from '../../../components/Notice';
+import { formatCount } from '../../../domain/text/format';
+import type { ImportSummary } from '../../../services/import/importState';
+import { CountTiles, type CountTileProps } from './CountTiles';
+
+export function SummaryContent({ summary }: { readonly summary: ImportSummary }): ReactElement {
+  const { importer } = useServices();
+  const { counts, importedCount, skippedCount, changeSet } = summary;
+  const canUndo = useLibrary(
+    ({ undoStack }) => changeSet !== undefined && undoStack[undoStack.length - 1] === changeSet,
+  );
+  const allTiles: CountTileProps[] = [
+    { count: counts.added, label: 'added', tone: 'success' },
+    { count: counts.updated, label: 'updated', tone: 'accent' },
+    { count: counts.unchanged, label: 'unchanged', tone: 'accent' },
+    { count: counts.removed, label: 'removed', tone: 'danger' },
+    { count: skippedCount, label: 'skipped', tone: 'warning' },
+  ];
+  const tiles = allTiles.filter(({ count }) => count > 0);
+  return (
+    <>
+      <EmptyState
+        icon="check-bold"
+        tone="success"
+        title={changeSet ? `Imported ${formatCount(importedCount, 'point')}` : 'Already up to date'}
+        message={describeOutcome(summary)}
+      >
+        {canUndo && (
+          <ActionButton label="Undo import" icon="undo" variant="text" onPress={importer.undo} />
+        )}
+        <ActionButton
+          label="Import another file"
+          icon="plus"
+          variant="text"
+          onPress={() => void importer.pickFile()}
+        />
+      </EmptyState>
+      {tiles.length > 1 && (
+        <Card>
+          <CountTiles tiles={tiles} />
+        </Card>
+      )}
+      <TierNotice overLimitCount={counts.overLimit} />
+    </>
+  );
+}
+
+function describeOutcome({ categoryName, changeSet }: ImportSummary): string {
+  if (!changeSet) return 'You already have every point of this file, so nothing was changed.';
+  return categoryName === undefined
+    ? 'The file’s categories came with them.'
+    : `Find them in the category ${categoryName}.`;
+}
+
+function TierNotice({ overLimitCount }: { readonly overLimitCount: number }): ReactElement | null {
+  const navigation = useNavigation();
+  const isFree = useSetting('tier') === 'free';
+  const actions = isFree
+    ? [{ label: 'Upgrade', onPress: () => navigation.navigate('Upgrade') }]
+    : [];
+  const storageMessage = isFree
+    ? 'The free version keeps points only until Roadcue closes.'
+    : undefined;
+  if (overLimitCount > 0) {
+    const title = `Limit reached: ${formatCount(overLimitCount, 'point')} left out`;
+    return (
+      <Notice
+        tone="warning"
+        icon="alert"
+        title={title}
+        message={storageMessage}
+        actions={actions}
+      />
+    );
+  }
+  if (!isFree) return null;
+  return (
+    <Notice
+      tone="warning"
+      icon="content-save-off"
+      title="Not saved"
+      message={storageMessage}
+      actions={actions}
+    />
+  );
+}
