@@ -28,30 +28,41 @@ export interface SqlJsDatabases extends SqlDatabaseProvider {
   readFile(fileName: string): Uint8Array;
 }
 
+interface MemoryFile {
+  /** The content that `database` was opened with. */
+  readonly bytes: Uint8Array;
+  database?: Database;
+  isModified?: boolean;
+}
+
 /** Real SQLite, compiled to WebAssembly, with its files in memory. */
 export function createSqlJsDatabases(
   loadSqlJs: () => Promise<SqlJsStatic>,
   persistence?: DatabasePersistence,
 ): SqlJsDatabases {
-  /** A file is a `Database` while it is in use, and bytes otherwise. */
-  const files = new Map<string, Database | Uint8Array>();
+  const files = new Map<string, MemoryFile>();
   let interceptor: StatementInterceptor | undefined;
   let isDiskFull = false;
   let restartCount = 0;
 
-  function readFile(fileName: string): Uint8Array {
+  function getFile(fileName: string): MemoryFile {
     const file = files.get(fileName);
     if (!file) throw new Error(`No such database: fileName=${fileName}`);
-    if (!('export' in file)) return file.slice();
-    if (isInTransaction(file)) file.run('ROLLBACK');
-    return file.export();
+    return file;
+  }
+
+  function readFile(fileName: string): Uint8Array {
+    const { bytes, database, isModified } = getFile(fileName);
+    // `export` runs SQLite's backup, which cannot copy a file with a damaged header.
+    if (!database || !isModified) return bytes.slice();
+    if (isInTransaction(database)) database.run('ROLLBACK');
+    return database.export();
   }
 
   function unloadFile(fileName: string): Uint8Array {
-    const file = files.get(fileName);
     const bytes = readFile(fileName);
-    if (file && 'export' in file) file.close();
-    files.set(fileName, bytes);
+    getFile(fileName).database?.close();
+    files.set(fileName, { bytes });
     return bytes;
   }
 
@@ -67,15 +78,15 @@ export function createSqlJsDatabases(
       if (isDiskFull && /^\s*(INSERT|UPDATE|DELETE|REPLACE)/i.test(sql)) {
         throw new Error('database or disk is full');
       }
-      const file = files.get(fileName);
-      const database = file && 'export' in file ? file : new sqlJs.Database(file);
-      files.set(fileName, database);
-      return run(database);
+      const file = getFile(fileName);
+      file.database ??= new sqlJs.Database(file.bytes.slice());
+      return run(file.database);
     }
 
     function runWrite(sql: string, parameters?: SqlValue[]): Promise<void> {
       return runStatement(sql, (database) => {
         database.run(sql, parameters);
+        getFile(fileName).isModified = true;
         if (persistence && isPersistent && !isInTransaction(database)) {
           persistence.save(fileName, database.export());
         }
@@ -103,14 +114,14 @@ export function createSqlJsDatabases(
       const isPersistent = directory === 'documents';
       if (!files.has(fileName)) {
         const bytes = isPersistent ? await persistence?.load(fileName) : undefined;
-        files.set(fileName, files.get(fileName) ?? bytes ?? new Uint8Array());
+        files.set(fileName, files.get(fileName) ?? { bytes: bytes ?? new Uint8Array() });
       }
       return connect(sqlJs, fileName, isPersistent);
     },
 
     rename(fileName, newFileName) {
       const bytes = unloadFile(fileName);
-      files.set(newFileName, bytes);
+      files.set(newFileName, { bytes });
       files.delete(fileName);
       persistence?.save(newFileName, bytes);
       persistence?.save(fileName, new Uint8Array());

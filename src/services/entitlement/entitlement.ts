@@ -23,7 +23,7 @@ export interface Entitlement extends ReadonlyStore<EntitlementState> {
 }
 
 const MESSAGE_BY_RESTORE_OUTCOME: Readonly<Record<RestoreOutcome, string>> = {
-  restored: 'Purchase restored. You have Roadcue Full.',
+  restored: 'Purchase restored. You have the full version.',
   notFound: 'No purchase found. Check that you are signed in to the store account that bought it.',
   unavailable: 'Your purchase could not be checked. Check your connection and try again.',
 };

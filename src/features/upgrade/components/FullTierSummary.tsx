@@ -27,7 +27,7 @@ export function FullTierSummary(): ReactElement {
     >
       <UpgradeHero
         icon="check-bold"
-        title="You have Roadcue Full"
+        title="You have the full version"
         message="Thank you. There is nothing more to pay."
       />
       <StorageNotice />

@@ -20,7 +20,7 @@ export function PurchaseNotice({
         tone="accent"
         icon="clock-outline"
         title="Waiting for your payment"
-        message="Full unlocks by itself once the store approves it. Until then, your points are not saved."
+        message="The full version unlocks by itself once the store approves it. Until then, your points are not saved."
       />
     );
   }

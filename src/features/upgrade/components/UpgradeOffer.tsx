@@ -35,7 +35,7 @@ export function UpgradeOffer(): ReactElement {
       </View>
       {priceState.status === 'ready' ? (
         <ActionButton
-          label={`Buy Full for ${priceState.price}`}
+          label={`Buy for ${priceState.price}`}
           isBusy={activity === 'purchasing'}
           isDisabled={activity === 'restoring'}
           onPress={() => void buyFullTier()}
@@ -62,7 +62,7 @@ export function UpgradeOffer(): ReactElement {
     <StackScreen title="Upgrade" footer={footer}>
       <UpgradeHero
         icon="radar"
-        title="Roadcue Full"
+        title="Get the full version"
         message="Keep every point, ready for every drive. Pay once, with no subscription."
       />
       <TierComparison />
