@@ -5,7 +5,5 @@ const { getDefaultConfig } = require('expo/metro-config');
 module.exports = function createMetroConfig(entryDirectory) {
   const config = getDefaultConfig(entryDirectory);
   config.watchFolders = [path.resolve(__dirname, '..')];
-  config.transformer.getTransformOptions =
-    require('../metro.config').transformer.getTransformOptions;
   return config;
 };

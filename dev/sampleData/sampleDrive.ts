@@ -5,7 +5,8 @@ import { generateCameras } from './generateCameras';
 
 const START: Coordinates = { lat: 51.975, lon: 4.4 };
 const DURATION_S = 300;
-const DISTANT_CAMERA_COUNT = 440;
+/** Fits in the free tier. */
+const DEFAULT_CAMERA_COUNT = 450;
 
 /** Cameras beside the road: when the drive passes them, and how far to its right they stand. */
 const ROADSIDE_CAMERAS = [
@@ -34,21 +35,21 @@ function createDrive(): Required<Omit<Fix, 'at'>>[] {
   });
 }
 
-/** The cameras along `SAMPLE_DRIVE`, then others across Europe; all fit in the free tier. */
-export function createSampleCameras(): PointContent[] {
+/** The cameras along `SAMPLE_DRIVE`, then others across Europe. */
+export function createSampleCameras(cameraCount = DEFAULT_CAMERA_COUNT): PointContent[] {
   const roadsideCameras = ROADSIDE_CAMERAS.map(({ timeS, offsetM, ...camera }) => {
     const fix = SAMPLE_DRIVE[timeS];
     if (!fix) throw new Error(`timeS=${timeS} is after the end of the sample drive`);
     return { ...camera, ...computeDestination(fix, fix.headingDeg + 90, offsetM) };
   });
-  return [...roadsideCameras, ...generateCameras(DISTANT_CAMERA_COUNT)];
+  return [...roadsideCameras, ...generateCameras(cameraCount - roadsideCameras.length)];
 }
 
 export const SAMPLE_LIST_FILE_NAME = 'Sample cameras.csv';
 
 /** `createSampleCameras` as the text of a CSV file. */
-export function createSampleList(): string {
-  const rows = createSampleCameras().map(({ lon, lat, name, speedLimitKmh }) =>
+export function createSampleList(cameraCount = DEFAULT_CAMERA_COUNT): string {
+  const rows = createSampleCameras(cameraCount).map(({ lon, lat, name, speedLimitKmh }) =>
     [lon.toFixed(5), lat.toFixed(5), name, speedLimitKmh].join(','),
   );
   return ['longitude,latitude,name,limit', ...rows, ''].join('\n');

@@ -10,7 +10,11 @@ import { createFakeNetwork, type FakeNetwork } from './fakeNetwork';
 import { createFakePermissions, type FakePermissions } from './fakePermissions';
 import { createFakeMapPlatform, type FakeMapPlatform } from './map/fakeMapPlatform';
 import { createSequentialIds } from './sequentialIds';
-import { createSqlJsDatabases, type SqlJsDatabases } from './sqlJsDatabases';
+import {
+  createSqlJsDatabases,
+  type DatabasePersistence,
+  type SqlJsDatabases,
+} from './sqlJsDatabases';
 
 /** The platform adapters, with the controls that tests and the preview use. */
 export interface StandIns<TClock extends Clock = Clock>
@@ -30,6 +34,7 @@ export interface StandIns<TClock extends Clock = Clock>
 export function createStandIns<TClock extends Clock>(
   clock: TClock,
   loadSqlJs: () => Promise<SqlJsStatic>,
+  persistence?: DatabasePersistence,
 ): StandIns<TClock> {
   const lifecycle = createFakeLifecycle();
   const network = createFakeNetwork();
@@ -38,7 +43,7 @@ export function createStandIns<TClock extends Clock>(
     adSlot: createFakeAdSlot(),
     billing: createFakeBilling(),
     clock,
-    databases: createSqlJsDatabases(loadSqlJs),
+    databases: createSqlJsDatabases(loadSqlJs, persistence),
     device: { localeUnits: 'metric', appVersion: '1.0.0' },
     files: createFakeFiles(),
     ids: createSequentialIds(),

@@ -10,6 +10,13 @@ export const ALL_GRANTED: PermissionStatus = {
   notifications: 'granted',
 };
 
+export const NOTHING_REQUESTED: PermissionStatus = {
+  ...ALL_GRANTED,
+  location: 'undetermined',
+  backgroundLocation: 'undetermined',
+  notifications: 'undetermined',
+};
+
 export interface FakePermissions extends Permissions {
   readonly requestedKinds: PermissionKind[];
   readonly openedSettingsPages: string[];

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ComponentRef, type ReactElement, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { MIN_TARGET_SIZE, RADII } from '../theme/metrics';
 import { useColors } from '../theme/theme';
@@ -8,6 +8,7 @@ interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onB
   readonly label: string;
   readonly error?: string;
   readonly onBlur?: () => void;
+  readonly ref?: Ref<ComponentRef<typeof TextInput>>;
 }
 
 export function TextField({ label, error, onBlur, ...inputProps }: TextFieldProps): ReactElement {

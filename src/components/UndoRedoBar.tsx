@@ -3,13 +3,13 @@ import { StyleSheet } from 'react-native';
 import { RADII } from '../theme/metrics';
 import { ActionButton } from './ActionButton';
 import { Card } from './Card';
-import { useLibrary, useServices } from './hooks/useServices';
+import { useHistoryLabels } from './hooks/useHistoryLabels';
+import { useServices } from './hooks/useServices';
 
 /** Names what Undo and Redo will do. Renders nothing while there is no history. */
 export function UndoRedoBar(): ReactElement | null {
   const { changes } = useServices();
-  const undoLabel = useLibrary(({ undoStack }) => undoStack[undoStack.length - 1]?.label);
-  const redoLabel = useLibrary(({ redoStack }) => redoStack[redoStack.length - 1]?.label);
+  const { undoLabel, redoLabel } = useHistoryLabels();
   if (undoLabel === undefined && redoLabel === undefined) return null;
   return (
     <Card style={styles.bar}>

@@ -3,8 +3,7 @@ import type { NavigatorScreenParams, RouteProp } from '@react-navigation/native'
 export interface TabRoutes {
   Home: undefined;
   Radar: undefined;
-  /** `insertClause` is joined to the current query with "and". */
-  List: { insertClause?: string } | undefined;
+  List: undefined;
   /** `fit: 'result'` shows and fits the search result; `fitPointIds` fits those points. */
   Map: { fit?: 'result'; fitPointIds?: readonly string[] } | undefined;
   Settings: undefined;

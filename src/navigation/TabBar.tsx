@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useContext, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { AppText } from '../components/AppText';
 import { useTabBarBottomMargin } from '../components/hooks/useTabBarInset';
 import { Icon, type IconName } from '../components/Icon';
@@ -18,10 +18,15 @@ const ICON_BY_TAB: Readonly<Record<keyof TabRoutes, IconName>> = {
 };
 
 /** The floating pill. Only the focused tab shows its label. */
-export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
+export function TabBar({ state, descriptors, navigation }: BottomTabBarProps): ReactElement | null {
   const appTheme = useContext(ThemeContext);
   const bottom = useTabBarBottomMargin();
-  const { colors, isDark } = state.routes[state.index]?.name === 'Radar' ? DARK_THEME : appTheme;
+  const focusedRoute = state.routes[state.index];
+  // A screen hides the bar with React Navigation's `tabBarStyle: { display: 'none' }` option.
+  const tabBarStyle = focusedRoute && descriptors[focusedRoute.key]?.options.tabBarStyle;
+  if ((tabBarStyle as ViewStyle | undefined)?.display === 'none') return null;
+
+  const { colors, isDark } = focusedRoute?.name === 'Radar' ? DARK_THEME : appTheme;
   const surface = {
     backgroundColor: colors.card,
     borderColor: isDark ? colors.border : colors.card,

@@ -2,10 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import type { ParamList, TabRoutes } from '../components/routes';
 import { HomeScreen } from '../features/home/screens/HomeScreen';
-import { MapScreen } from '../features/map/screens/MapScreen';
-import { PointListScreen } from '../features/points/screens/PointListScreen';
-import { RadarScreen } from '../features/radar/screens/RadarScreen';
-import { SettingsScreen } from '../features/settings/screens/SettingsScreen';
+import * as screens from './screenLoaders';
 import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator<ParamList<TabRoutes>>();
@@ -13,11 +10,11 @@ const Tab = createBottomTabNavigator<ParamList<TabRoutes>>();
 export function TabNavigator(): ReactElement {
   return (
     <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
-      <Tab.Screen name="Home" getComponent={() => HomeScreen} />
-      <Tab.Screen name="Radar" getComponent={() => RadarScreen} />
-      <Tab.Screen name="List" getComponent={() => PointListScreen} />
-      <Tab.Screen name="Map" getComponent={() => MapScreen} />
-      <Tab.Screen name="Settings" getComponent={() => SettingsScreen} />
+      <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen name="Radar" getComponent={screens.loadRadarScreen} />
+      <Tab.Screen name="List" getComponent={screens.loadPointListScreen} />
+      <Tab.Screen name="Map" getComponent={screens.loadMapScreen} />
+      <Tab.Screen name="Settings" getComponent={screens.loadSettingsScreen} />
     </Tab.Navigator>
   );
 }

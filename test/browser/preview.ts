@@ -2,6 +2,8 @@ import { test as baseTest, expect, type Page } from '@playwright/test';
 import type {} from '../../dev/browser/previewApi';
 
 const BUNDLE_TIMEOUT_MS = 240_000;
+/** Warnings about the test browser itself: its software renderer and its reduced-motion setting. */
+const ENVIRONMENT_HINT = /GL Driver Message|WebGL|Reduced motion setting is enabled/;
 
 /** A test that fails when the page logs a warning or an error. */
 export const test = baseTest.extend({
@@ -9,10 +11,8 @@ export const test = baseTest.extend({
     const messages: string[] = [];
     page.on('pageerror', (error) => messages.push(error.message));
     page.on('console', (message) => {
-      // The software renderer reports its own performance hints as page warnings.
-      const isDriverHint = /GL Driver Message|WebGL/.test(message.text());
       const isProblem = message.type() === 'warning' || message.type() === 'error';
-      if (isProblem && !isDriverHint) messages.push(message.text());
+      if (isProblem && !ENVIRONMENT_HINT.test(message.text())) messages.push(message.text());
     });
     await runTest(page);
     expect(messages).toEqual([]);

@@ -1,7 +1,54 @@
-import { openPreview, test } from '../browser/preview';
+import { openPreview, openTab, test } from '../browser/preview';
 import { captureScreen } from './captureScreen';
+import { addSampleLibrary, holdDriveAt, releaseDrive } from './sampleLibrary';
 
-test('home', async ({ page }) => {
-  await openPreview(page);
-  await captureScreen(page, 'home-empty');
+test('first run, then Home and Radar without permission', async ({ page }) => {
+  await openPreview(page, { isFirstRun: true });
+  await captureScreen(page, 'onboarding-alerts');
+  await page.getByRole('button', { name: 'Next' }).click();
+  await captureScreen(page, 'onboarding-location');
+  await page.evaluate(() => (window.roadcue.standIns.permissions.promptAnswer = 'denied'));
+  await page.getByRole('button', { name: 'Allow location' }).click();
+  await captureScreen(page, 'onboarding-import');
+  await page.getByRole('button', { name: 'Later' }).click();
+  await captureScreen(page, 'home-location-denied');
+  await openTab(page, 'Radar');
+  await captureScreen(page, 'radar-location-denied');
+  await page.evaluate(() => window.roadcue.standIns.permissions.setStatus({ location: 'granted' }));
+  await captureScreen(page, 'radar-empty');
+  await openTab(page, 'Home');
+  await addSampleLibrary(page, 450);
+  await captureScreen(page, 'home-free');
+  await page.getByRole('switch', { name: 'Background' }).click();
+  await captureScreen(page, 'background-setup');
+});
+
+test('Home and Radar on a drive', async ({ page }) => {
+  await openPreview(page, { tier: 'full' });
+  await addSampleLibrary(page, 25_693);
+  await holdDriveAt(page, 0);
+  await page.getByRole('switch', { name: 'Background' }).click();
+  await captureScreen(page, 'background-ready');
+  await page.getByRole('button', { name: 'Start background alerts' }).click();
+  await captureScreen(page, 'home-full');
+  await openTab(page, 'Radar');
+  await holdDriveAt(page, 5);
+  await captureScreen(page, 'radar-clear');
+  await holdDriveAt(page, 15, 94);
+  await captureScreen(page, 'radar-alert');
+  await page.getByRole('button', { name: 'Windscreen mode' }).click();
+  await captureScreen(page, 'radar-windscreen');
+  await page.getByRole('button', { name: 'Back to radar' }).click();
+  await holdDriveAt(page, 18, 118);
+  await page.getByRole('switch', { name: 'Mute' }).click();
+  await page.evaluate(() => window.roadcue.services.alertScope.restrictToQuery('name ~ A13'));
+  await captureScreen(page, 'radar-over-limit');
+  await openTab(page, 'Home');
+  await page.getByRole('button', { name: 'Mark here' }).click();
+  await page.getByTestId('snackbar').waitFor();
+  await captureScreen(page, 'home-alert');
+  await openTab(page, 'Radar');
+  await releaseDrive(page);
+  await page.getByRole('heading', { name: 'No GPS signal' }).waitFor();
+  await captureScreen(page, 'radar-no-signal');
 });

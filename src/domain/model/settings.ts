@@ -26,6 +26,7 @@ export interface Settings {
   readonly overLimitTone: boolean;
   readonly overLimitToleranceKmh: number;
   readonly hasCompletedOnboarding: boolean;
+  readonly hasSeenBackgroundExplainer: boolean;
 }
 
 export function createDefaultSettings(units: Units): Settings {
@@ -41,5 +42,6 @@ export function createDefaultSettings(units: Units): Settings {
     overLimitTone: false,
     overLimitToleranceKmh: 3,
     hasCompletedOnboarding: false,
+    hasSeenBackgroundExplainer: false,
   };
 }

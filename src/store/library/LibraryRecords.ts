@@ -24,11 +24,13 @@ export class LibraryRecords {
 
   /**
    * False when the library has changed, since the change set was built, in a way that affects it:
-   * a record was replaced or created, or a point would be left without its category.
+   * a record was replaced, an id or a sequence was taken, or a point would lose its category.
    */
   canApply({ points, categories }: ChangeSet): boolean {
     if (!matchesRecords(this.pointsById, points)) return false;
     if (!matchesRecords(this.categoriesById, categories)) return false;
+    const slotOccupants = points.after.map((point) => this.sequence.get(point.sequence));
+    if (!areAllReplaced(slotOccupants, points.before)) return false;
 
     const nextCategories = new Map(this.categoriesById);
     replaceRecords(nextCategories, categories);
@@ -58,10 +60,22 @@ function matchesRecords<TRecord extends Identified>(
   { before, after }: RecordChanges<TRecord>,
 ): boolean {
   if (!before.every((record) => recordsById.get(record.id) === record)) return false;
-  const updatedRecords = after.filter((record) => recordsById.has(record.id));
-  if (updatedRecords.length === 0) return true;
-  const beforeIds = new Set(before.map((record) => record.id));
-  return updatedRecords.every((record) => beforeIds.has(record.id));
+  return areAllReplaced(
+    after.map((record) => recordsById.get(record.id)),
+    before,
+  );
+}
+
+/** True when each existing record that a change would overwrite is listed in its `before`. */
+function areAllReplaced<TRecord>(
+  overwritten: readonly (TRecord | undefined)[],
+  before: readonly TRecord[],
+): boolean {
+  // An update lists both sides in the same order, which spares building a set of 100,000 records.
+  if (overwritten.every((record, index) => record === undefined || record === before[index]))
+    return true;
+  const beforeRecords = new Set(before);
+  return overwritten.every((record) => record === undefined || beforeRecords.has(record));
 }
 
 function addPointCounts(

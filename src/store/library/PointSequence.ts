@@ -34,6 +34,10 @@ export class PointSequence {
     }
   }
 
+  get(sequence: number): Point | undefined {
+    return this.pages.get(getPageIndex(sequence))?.slots[sequence % PAGE_SIZE];
+  }
+
   /** Returns the same array until the next change; a returned array is never modified. */
   toArray(): readonly Point[] {
     this.cachedPoints ??= Array.from(this.pages)

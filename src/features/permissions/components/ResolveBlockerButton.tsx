@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { ActionButton } from '../../../components/ActionButton';
+import { useServices } from '../../../components/hooks/useServices';
+import type { PermissionBlocker } from '../../../domain/model/permissions';
+import { BLOCKER_TEXTS } from '../blockerTexts';
+
+/** Shows the system prompt for `blocker`, or opens Settings when no prompt can resolve it. */
+export function ResolveBlockerButton({
+  blocker,
+}: {
+  readonly blocker: PermissionBlocker;
+}): ReactElement {
+  const { driving, adapters } = useServices();
+  const { request } = BLOCKER_TEXTS[blocker];
+  if (request) {
+    return (
+      <ActionButton
+        label={request.label}
+        onPress={() => void driving.requestPermission(request.kind)}
+      />
+    );
+  }
+  const page = blocker === 'locationServicesOff' ? 'locationServices' : 'app';
+  return (
+    <ActionButton
+      label="Open Settings"
+      icon="cog"
+      onPress={() => void adapters.permissions.openSettings(page)}
+    />
+  );
+}

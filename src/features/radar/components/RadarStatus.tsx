@@ -1,0 +1,135 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ActionButton } from '../../../components/ActionButton';
+import { AppText } from '../../../components/AppText';
+import { Card } from '../../../components/Card';
+import { useDrive, useLibrary, useSetting } from '../../../components/hooks/useServices';
+import type { IconName } from '../../../components/Icon';
+import { IconTile } from '../../../components/IconTile';
+import { formatCount } from '../../../domain/text/format';
+import { formatSpeed, KMH_PER_MPS } from '../../../domain/text/units';
+import type { Tone } from '../../../theme/colors';
+import { useColors } from '../../../theme/theme';
+import { useIsCompact } from '../hooks/useIsCompact';
+import { AlertBanner, BANNER_HEIGHTS } from './AlertBanner';
+
+interface Status {
+  readonly icon: IconName;
+  readonly tone: Tone;
+  readonly title: string;
+  readonly message: string;
+  readonly offersImport?: boolean;
+}
+
+/** The alert banner or, in the same space, whether alerts can currently fire. */
+export function RadarStatus(): ReactElement {
+  const alert = useDrive((state) => state.alert);
+  const isSignalLost = useDrive((state) => state.gpsStatus === 'lost');
+  return alert && !isSignalLost ? <AlertBanner alert={alert} /> : <StatusCard />;
+}
+
+function StatusCard(): ReactElement {
+  const colors = useColors();
+  const navigation = useNavigation();
+  const isCompact = useIsCompact();
+  const { icon, tone, title, message, offersImport } = useStatus();
+  return (
+    <Card
+      style={[
+        styles.card,
+        { minHeight: isCompact ? BANNER_HEIGHTS.compact : BANNER_HEIGHTS.regular },
+      ]}
+    >
+      <IconTile icon={icon} color={colors[tone]} size={isCompact ? 38 : 48} />
+      <View style={styles.texts}>
+        <AppText variant="sectionTitle" role="heading" maxFontSizeMultiplier={1.3}>
+          {title}
+        </AppText>
+        <AppText variant="caption" color="secondaryText" maxFontSizeMultiplier={1.3}>
+          {message}
+        </AppText>
+      </View>
+      {offersImport && (
+        <ActionButton label="Import" variant="text" onPress={() => navigation.navigate('Import')} />
+      )}
+    </Card>
+  );
+}
+
+function useStatus(): Status {
+  const units = useSetting('units');
+  const minSpeedKmh = useSetting('minSpeedKmh');
+  const isLoading = useLibrary((state) => state.status === 'loading');
+  const pointCount = useLibrary((state) => state.pointCount);
+  const gpsStatus = useDrive((state) => state.gpsStatus);
+  const isMuted = useDrive((state) => state.isMuted);
+  const isTooSlow = useDrive(({ fix }) => (fix?.speedMps ?? 0) * KMH_PER_MPS < minSpeedKmh);
+
+  if (gpsStatus === 'lost') {
+    return {
+      icon: 'crosshairs-off',
+      tone: 'danger',
+      title: 'No GPS signal',
+      message: 'Alerts resume when it returns.',
+    };
+  }
+  if (isLoading) {
+    return {
+      icon: 'database-clock',
+      tone: 'accent',
+      title: 'Loading your points…',
+      message: 'This takes a few seconds.',
+    };
+  }
+  if (pointCount === 0) {
+    return {
+      icon: 'map-marker-plus',
+      tone: 'accent',
+      title: 'No points yet',
+      message: 'Import a list to get alerts.',
+      offersImport: true,
+    };
+  }
+  if (gpsStatus === 'off' || gpsStatus === 'searching') {
+    return {
+      icon: 'crosshairs-question',
+      tone: 'warning',
+      title: 'Looking for GPS…',
+      message: 'A clear view of the sky helps.',
+    };
+  }
+  if (isMuted) {
+    return {
+      icon: 'volume-off',
+      tone: 'warning',
+      title: 'Alerts are muted',
+      message: 'They still show on the screen.',
+    };
+  }
+  if (isTooSlow) {
+    return {
+      icon: 'car',
+      tone: 'accent',
+      title: 'Ready to drive',
+      message: `Alerts start at ${formatSpeed(minSpeedKmh, units)}.`,
+    };
+  }
+  return {
+    icon: 'shield-check',
+    tone: 'success',
+    title: 'Watching the road',
+    message: `${formatCount(pointCount, 'point')} on this phone`,
+  };
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: 14,
+    paddingVertical: 6,
+  },
+  texts: { flex: 1, gap: 2 },
+});
