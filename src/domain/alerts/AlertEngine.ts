@@ -4,7 +4,6 @@ import {
   computeDistanceM,
   type Coordinates,
 } from '../geo/coordinates';
-import type { SpatialIndex } from '../geo/SpatialGrid';
 import type { Category } from '../model/category';
 import type { Fix } from '../model/fix';
 import type { Point } from '../model/point';
@@ -16,6 +15,7 @@ import {
   isInCone,
   matchesTravelDirection,
 } from './alertGeometry';
+import { CandidateCache, type IndexedLibrary } from './CandidateCache';
 import { advancePointState, createPointState, isIdle, type PointState } from './pointState';
 import { computeLookaheadM } from './sampling';
 import { reachesSpeed } from './speedRules';
@@ -25,13 +25,14 @@ const AHEAD_ANGLE_DEG = 90;
 const TRIP_GAP_MS = 30 * 60_000;
 
 /** The engine reads the library afresh on every call, so an edit needs no notification. */
-export interface AlertLibrary {
-  getGrid(): SpatialIndex<Point>;
+export interface AlertLibrary extends IndexedLibrary {
   getPoint(id: string): Point | undefined;
   getCategory(id: string): Category;
-  getCategories(): readonly Category[];
-  isInScope(point: Point, position: Coordinates): boolean;
+  getState(): { readonly revision: number; readonly categories: readonly Category[] };
 }
+
+/** True when `point` may alert with the vehicle at `position`. */
+export type ScopePredicate = (point: Point, position: Coordinates) => boolean;
 
 /** Distances to unpassed points that can alert; `Infinity` when there is none within reach. */
 export interface Proximity {
@@ -44,9 +45,15 @@ export interface Proximity {
 /** Moves points through idle, armed, alerting and passed. It has no clock and no side effects. */
 export class AlertEngine {
   private readonly statesByPointId = new Map<string, PointState>();
+  private readonly candidateCache: CandidateCache;
   private lastFixAt = Infinity;
 
-  constructor(private readonly library: AlertLibrary) {}
+  constructor(
+    private readonly library: AlertLibrary,
+    private readonly isInScope: ScopePredicate,
+  ) {
+    this.candidateCache = new CandidateCache(library);
+  }
 
   /** Takes a fix from the `FixFilter`. Call it again with the same fix after a library edit. */
   processFix(fix: Fix, minSpeedKmh: number): Proximity {
@@ -87,42 +94,53 @@ export class AlertEngine {
     state.category = this.library.getCategory(point.categoryId);
     advancePointState(state, fix);
     if (isIdle(state)) return false;
-    return state.phase === 'passed' || this.canAlert(point, state.category, fix);
+    if (state.phase === 'passed') return true;
+    return point.enabled && state.category.enabled && this.isInScope(point, fix);
   }
 
-  private canAlert(point: Point, category: Category, fix: Fix): boolean {
-    return point.enabled && category.enabled && this.library.isInScope(point, fix);
+  private computeReachM(speedMps: number | undefined): number {
+    let radiusM = computeLargestRadiusM(this.library.getState().categories, speedMps);
+    // After braking, an alerting point holds a radius above that of any category.
+    this.statesByPointId.forEach(({ phase, largestRadiusM }) => {
+      if (phase === 'alerting' && largestRadiusM > radiusM) radiusM = largestRadiusM;
+    });
+    return radiusM + ARMING_MARGIN_M + computeLookaheadM(speedMps);
   }
 
-  /** Starts the alerts whose condition holds, and measures the proximity of the other points. */
+  /** Starts the alerts whose condition holds, and measures the proximity of the unpassed points. */
   private scanCandidates(fix: Fix, isFastEnough: boolean): Proximity {
-    const { library, statesByPointId } = this;
+    const { library, statesByPointId, isInScope } = this;
     const { speedMps, headingDeg } = fix;
-    const largestRadiusM = computeLargestRadiusM(library.getCategories(), speedMps);
-    const reachM = largestRadiusM + ARMING_MARGIN_M + computeLookaheadM(speedMps);
+    const reachM = this.computeReachM(speedMps);
     let distanceToRadiusM = Infinity;
     let nextPointDistanceM = Infinity;
 
-    for (const point of library.getGrid().findWithinRadius(fix, reachM)) {
-      const state = statesByPointId.get(point.id);
-      if (state?.phase === 'passed') continue;
-      const category = library.getCategory(point.categoryId);
-      if (!this.canAlert(point, category, fix)) continue;
-
+    for (const point of this.candidateCache.findCandidates(fix, reachM)) {
       const distanceM = computeDistanceM(fix, point);
-      const bearingDeg = computeBearingDeg(fix, point);
+      if (distanceM > reachM) continue;
+      const state = statesByPointId.get(point.id);
+      const category = library.getCategory(point.categoryId);
+      if (state?.phase === 'passed' || !point.enabled || !category.enabled) continue;
+
       const radiusM = state?.largestRadiusM ?? computeEffectiveRadiusM(category, speedMps);
+      const gapM = distanceM > radiusM ? distanceM - radiusM : 0;
+      const canTrigger = isFastEnough && gapM === 0 && !state;
+      // Most candidates change no result, and need neither a bearing nor the scope's query.
+      if (!canTrigger && gapM >= distanceToRadiusM && distanceM >= nextPointDistanceM) continue;
+
+      const bearingDeg = computeBearingDeg(fix, point);
       const isAhead = isBearingAhead(headingDeg, bearingDeg);
-      if (isAhead || distanceM <= radiusM + ARMING_MARGIN_M) {
-        distanceToRadiusM = Math.min(distanceToRadiusM, Math.max(0, distanceM - radiusM));
+      if (gapM < distanceToRadiusM && (isAhead || gapM <= ARMING_MARGIN_M)) {
+        // A scope on `dist(gps)` can admit the point on the way to it, so its own position counts.
+        if (isInScope(point, fix) || isInScope(point, point)) distanceToRadiusM = gapM;
       }
 
+      const isNext = isAhead && distanceM < nextPointDistanceM;
+      const isTriggered = canTrigger && isInCone(category, headingDeg, bearingDeg);
+      if (!(isNext || isTriggered) || !isInScope(point, fix)) continue;
       if (category.matchDirection && !matchesTravelDirection(point, headingDeg)) continue;
-      if (isAhead) nextPointDistanceM = Math.min(nextPointDistanceM, distanceM);
-      const isTriggered = distanceM <= radiusM && isInCone(category, headingDeg, bearingDeg);
-      if (isTriggered && isFastEnough && !state) {
-        statesByPointId.set(point.id, createPointState(point, category, fix));
-      }
+      if (isNext) nextPointDistanceM = distanceM;
+      if (isTriggered) statesByPointId.set(point.id, createPointState(point, category, fix));
     }
     return { distanceToRadiusM, nextPointDistanceM };
   }

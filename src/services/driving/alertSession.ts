@@ -29,13 +29,7 @@ export function createAlertSession(
   { feed, channel }: { feed: LocationFeed; channel: AudioChannel },
 ): AlertSession {
   const { adapters, drive, library, settings } = core;
-  const engine = new AlertEngine({
-    getGrid: library.getGrid,
-    getPoint: library.getPoint,
-    getCategory: library.getCategory,
-    getCategories: () => library.getState().categories,
-    isInScope: (point, position) => scope.includesPoint(point, position),
-  });
+  const engine = new AlertEngine(library, scope.includesPoint);
   const output = createAlertOutput(core, engine, channel);
   const fastSamplingHolds = new Set<symbol>();
   let lastFastEnoughAt = -Infinity;
