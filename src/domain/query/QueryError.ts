@@ -17,6 +17,14 @@ export class QueryError extends UserFacingError {
   }
 }
 
+export class MissingFixError extends QueryError {
+  override readonly name: string = 'MissingFixError';
+
+  constructor(query: string, span: Span) {
+    super('No GPS fix', query, span);
+  }
+}
+
 /** Builds the message "`problem` at position N. `advice`". */
 export function createSyntaxError(
   query: string,

@@ -4,7 +4,7 @@ import { forEachBatch, scaleProgress, type Job } from '../jobs/job';
 import type { Point } from '../model/point';
 import { compilePredicate, type Predicate, type PredicateContext } from './compilePredicate';
 import { parseQuery } from './parseQuery';
-import { QueryError } from './QueryError';
+import { MissingFixError } from './QueryError';
 import { listTerms } from './queryNode';
 import { getSearchNames, toSearchText } from './searchText';
 
@@ -20,7 +20,7 @@ export type PointMatcher = (point: Point, position?: Coordinates) => boolean;
 export interface CompiledQuery {
   readonly usesPosition: boolean;
   readonly usesDuplicates: boolean;
-  /** Throws the `QueryError` "No GPS fix" when the query needs a position and has none. */
+  /** Throws a `MissingFixError` when the query needs a position and has none. */
   assertPosition(position: Coordinates | undefined): void;
   /** The matching points, in the order of `points`. The job throws as `assertPosition` does. */
   filterPoints(points: readonly Point[], context: QueryContext): Job<Point[]>;
@@ -37,7 +37,7 @@ export function compileQuery(query: string): CompiledQuery {
   const tolerancesM = terms.flatMap((term) => (term.kind === 'dup' ? [term.toleranceM] : []));
 
   function assertPosition(position: Coordinates | undefined): void {
-    if (distanceTerm && !position) throw new QueryError('No GPS fix', query, distanceTerm);
+    if (distanceTerm && !position) throw new MissingFixError(query, distanceTerm);
   }
 
   function* createPredicate(

@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+import { AppText } from '../../../components/AppText';
+import { useLibrary, useSetting } from '../../../components/hooks/useServices';
+import { PageHeader } from '../../../components/PageHeader';
+import { SquareButton } from '../../../components/SquareButton';
+import { POINT_LIMIT_BY_TIER } from '../../../domain/model/tier';
+import { formatInteger } from '../../../domain/text/format';
+import type { ListContent } from '../../../services/search/pointList';
+import { useIsCompact } from '../hooks/useIsCompact';
+import { useOpenSheet } from '../hooks/useOpenSheet';
+import { ListMenuSheet } from './ListMenuSheet';
+import { SortSheet } from './SortSheet';
+
+interface ListHeaderProps {
+  readonly content?: ListContent;
+  readonly onStartSelection: () => void;
+}
+
+export function ListHeader({ content, onStartSelection }: ListHeaderProps): ReactElement {
+  const isCompact = useIsCompact();
+  const countText = useCountText(content);
+  const { sheetName, openSheet, closeSheet } = useOpenSheet<'sort' | 'menu'>();
+  const hasRows = content !== undefined && content.points.length > 0;
+  const subtitle = (
+    <AppText variant="caption" color="secondaryText" aria-live="polite" maxFontSizeMultiplier={1.4}>
+      {countText}
+    </AppText>
+  );
+  return (
+    <PageHeader title="Points" subtitle={subtitle}>
+      {hasRows && !isCompact && (
+        <SquareButton
+          icon="checkbox-multiple-marked-outline"
+          label="Select"
+          onPress={onStartSelection}
+        />
+      )}
+      {hasRows && <SquareButton icon="sort" label="Sort" onPress={() => openSheet('sort')} />}
+      <SquareButton icon="dots-vertical" label="More" onPress={() => openSheet('menu')} />
+      {sheetName === 'sort' && <SortSheet onClose={closeSheet} />}
+      {sheetName === 'menu' && (
+        <ListMenuSheet
+          onStartSelection={hasRows ? onStartSelection : undefined}
+          onClose={closeSheet}
+        />
+      )}
+    </PageHeader>
+  );
+}
+
+function useCountText(content: ListContent | undefined): string {
+  const isLoading = useLibrary((state) => state.status === 'loading');
+  const pointCount = useLibrary((state) => state.pointCount);
+  const pointLimit = POINT_LIMIT_BY_TIER[useSetting('tier')];
+  if (isLoading) return 'Loading your points…';
+  if (content?.query === undefined || pointCount === 0) {
+    return `${formatInteger(pointCount)}/${formatInteger(pointLimit)}`;
+  }
+  return `${formatInteger(content.points.length)} of ${formatInteger(pointCount)} match`;
+}
