@@ -43,11 +43,6 @@ function* planNativeAppend(
     categoryIdByFileId.set(fileCategory.id, category.id);
   }
 
-  function assignCategory(point: Point): Point {
-    const categoryId = categoryIdByFileId.get(point.categoryId) ?? point.categoryId;
-    return categoryId === point.categoryId ? point : { ...point, categoryId };
-  }
-
   const missingJob = filterInBatches(file.points, ({ id }) => !knownIds.has(id));
   const missingPoints = yield* scaleProgress(missingJob, 0, 0.3);
   const truncateJob = truncatePoints(missingPoints, countFreeSlots(library), origin);
@@ -55,7 +50,7 @@ function* planNativeAppend(
   return {
     mode: 'append',
     newPoints: [],
-    restoredPoints: yield* scaleProgress(mapInBatches(keptPoints, assignCategory), 0.7, 1),
+    restoredPoints: yield* scaleProgress(remapCategoryIds(keptPoints, categoryIdByFileId), 0.7, 1),
     updates: [],
     deletedPoints: [],
     categories: { before: [], after: newCategories },
@@ -74,17 +69,24 @@ function* planNativeReplace(
   knownIds: ReadonlySet<string>,
 ): Job<ImportPlan> {
   const capacity = countFreeSlots(library) + library.points.length;
-  const restoredPoints = yield* scaleProgress(
-    truncatePoints(file.points, capacity, origin),
-    0,
-    0.6,
-  );
-  const knownJob = filterInBatches(restoredPoints, ({ id }) => knownIds.has(id));
-  const knownCount = (yield* scaleProgress(knownJob, 0.6, 1)).length;
+  const keptPoints = yield* scaleProgress(truncatePoints(file.points, capacity, origin), 0, 0.5);
+  const knownJob = filterInBatches(keptPoints, ({ id }) => knownIds.has(id));
+  const knownCount = (yield* scaleProgress(knownJob, 0.5, 0.8)).length;
 
-  const hasUncategorised = file.categories.some(({ id }) => id === UNCATEGORISED.id);
+  // Uncategorised always exists: the file's takes its place, whatever id the file gives it.
+  const fileUncategorised = findCategoryByName(file.categories, UNCATEGORISED.name);
+  const categories = file.categories.map((category) =>
+    category === fileUncategorised
+      ? { ...category, id: UNCATEGORISED.id, name: UNCATEGORISED.name }
+      : category,
+  );
+  const categoryIdByFileId = new Map(
+    fileUncategorised && [[fileUncategorised.id, UNCATEGORISED.id]],
+  );
+  const remapJob = remapCategoryIds(keptPoints, categoryIdByFileId);
+  const restoredPoints = yield* scaleProgress(remapJob, 0.8, 1);
   const replacedCategories = library.categories.filter(
-    ({ id }) => hasUncategorised || id !== UNCATEGORISED.id,
+    ({ id }) => fileUncategorised !== undefined || id !== UNCATEGORISED.id,
   );
   return {
     mode: 'replace',
@@ -92,7 +94,7 @@ function* planNativeReplace(
     restoredPoints,
     updates: [],
     deletedPoints: library.points,
-    categories: { before: replacedCategories, after: file.categories },
+    categories: { before: replacedCategories, after: categories },
     counts: {
       added: restoredPoints.length - knownCount,
       updated: knownCount,
@@ -101,4 +103,14 @@ function* planNativeReplace(
       overLimit: file.points.length - restoredPoints.length,
     },
   };
+}
+
+function remapCategoryIds(
+  points: readonly Point[],
+  categoryIdByFileId: ReadonlyMap<string, string>,
+): Job<Point[]> {
+  return mapInBatches(points, (point) => {
+    const categoryId = categoryIdByFileId.get(point.categoryId) ?? point.categoryId;
+    return categoryId === point.categoryId ? point : { ...point, categoryId };
+  });
 }

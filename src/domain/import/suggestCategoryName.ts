@@ -8,7 +8,7 @@ const WORD_SEPARATORS = /[\s_-]+/g;
 const MAX_BASE_NAME_LENGTH = MAX_CATEGORY_NAME_LENGTH - 4;
 const TRAILING_HIGH_SURROGATE = /[\ud800-\udbff]$/;
 
-/** "radars-france.csv" becomes "Radars france", or "Radars france 2" when that is taken. */
+/** "radars-france.csv" becomes "Radars France", or "Radars France 2" when that is taken. */
 export function suggestCategoryName(fileName: string, categories: readonly Category[]): string {
   const words = fileName.replace(EXTENSION, '').replace(WORD_SEPARATORS, ' ').trim();
   const baseName =
@@ -22,6 +22,8 @@ export function suggestCategoryName(fileName: string, categories: readonly Categ
   return name;
 }
 
+/** A name that already has capitals is left as its author wrote it. */
 function capitalize(text: string): string {
-  return text.charAt(0).toUpperCase() + text.slice(1);
+  if (text !== text.toLowerCase()) return text;
+  return text.replace(/(^| )\S/g, (initial) => initial.toUpperCase());
 }

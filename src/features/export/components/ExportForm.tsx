@@ -35,7 +35,7 @@ export function ExportForm({ preset }: { readonly preset: ExportPreset }): React
   const buttonLabel =
     pointCount > 0 ? `Export ${formatCount(pointCount, 'point')}` : 'No points to export';
 
-  const footer =
+  const action =
     status === 'writing' ? (
       <ProgressFooter label="Writing the file…" progress={progress} onCancel={cancel} />
     ) : (
@@ -47,8 +47,8 @@ export function ExportForm({ preset }: { readonly preset: ExportPreset }): React
         onPress={() => void start(format, scope)}
       />
     );
-  return (
-    <StackScreen title="Export" footer={footer}>
+  const footer = (
+    <>
       {status === 'failed' && (
         <Notice
           tone="danger"
@@ -57,6 +57,11 @@ export function ExportForm({ preset }: { readonly preset: ExportPreset }): React
           message="Check that your phone has free space, then try again."
         />
       )}
+      {action}
+    </>
+  );
+  return (
+    <StackScreen title="Export" footer={footer}>
       <ScopeSection
         scopes={scopes}
         selectedKind={isWaitingForResult ? 'result' : scope.kind}

@@ -53,8 +53,8 @@ export function PreviewContent({ file, preview }: PreviewContentProps): ReactEle
       <PreviewNotices preview={preview} onChooseRegion={openRegionSheet} />
       <Section>
         {!result.library && <InterpretationRows preview={preview} />}
-        <MoreOptions preview={preview} onChooseRegion={openRegionSheet} />
         {(result.pointCount > 0 || result.library) && <TargetRows preview={preview} />}
+        <MoreOptions preview={preview} onChooseRegion={openRegionSheet} />
       </Section>
       {firstPoints.length > 0 && <FirstRows points={firstPoints} />}
 

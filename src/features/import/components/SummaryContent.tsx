@@ -1,16 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { ActionButton } from '../../../components/ActionButton';
 import { Card } from '../../../components/Card';
 import { EmptyState } from '../../../components/EmptyState';
 import { useLibrary, useServices, useSetting } from '../../../components/hooks/useServices';
 import { Notice } from '../../../components/Notice';
+import { Row } from '../../../components/Row';
+import { Section } from '../../../components/Section';
 import { formatCount } from '../../../domain/text/format';
 import type { ImportSummary } from '../../../services/import/importState';
+import { useColors } from '../../../theme/theme';
 import { CountTiles, type CountTileProps } from './CountTiles';
 
 export function SummaryContent({ summary }: { readonly summary: ImportSummary }): ReactElement {
   const { importer } = useServices();
+  const colors = useColors();
   const { counts, importedCount, skippedCount, changeSet } = summary;
   const canUndo = useLibrary(
     ({ undoStack }) => changeSet !== undefined && undoStack[undoStack.length - 1] === changeSet,
@@ -30,23 +33,19 @@ export function SummaryContent({ summary }: { readonly summary: ImportSummary })
         tone="success"
         title={changeSet ? `Imported ${formatCount(importedCount, 'point')}` : 'Already up to date'}
         message={describeOutcome(summary)}
-      >
-        {canUndo && (
-          <ActionButton label="Undo import" icon="undo" variant="text" onPress={importer.undo} />
-        )}
-        <ActionButton
-          label="Import another file"
-          icon="plus"
-          variant="text"
-          onPress={() => void importer.pickFile()}
-        />
-      </EmptyState>
+      />
       {tiles.length > 1 && (
         <Card>
           <CountTiles tiles={tiles} />
         </Card>
       )}
       <TierNotice overLimitCount={counts.overLimit} />
+      <Section>
+        <Row icon="plus" title="Import another file" onPress={() => void importer.pickFile()} />
+        {canUndo && (
+          <Row icon="undo" iconColor={colors.danger} title="Undo import" onPress={importer.undo} />
+        )}
+      </Section>
     </>
   );
 }
@@ -55,7 +54,7 @@ function describeOutcome({ categoryName, changeSet }: ImportSummary): string {
   if (!changeSet) return 'You already have every point of this file, so nothing was changed.';
   return categoryName === undefined
     ? 'The file’s categories came with them.'
-    : `Find them in the category ${categoryName}.`;
+    : `Find them in the category “${categoryName}”.`;
 }
 
 function TierNotice({ overLimitCount }: { readonly overLimitCount: number }): ReactElement | null {
@@ -68,7 +67,7 @@ function TierNotice({ overLimitCount }: { readonly overLimitCount: number }): Re
     ? 'The free version keeps points only until Roadcue closes.'
     : undefined;
   if (overLimitCount > 0) {
-    const title = `Limit reached: ${formatCount(overLimitCount, 'point')} left out`;
+    const title = `${formatCount(overLimitCount, 'point')} did not fit`;
     return (
       <Notice
         tone="warning"

@@ -79,5 +79,5 @@ export function TargetRows({ preview }: { readonly preview: ImportPreview }): Re
 }
 
 const styles = StyleSheet.create({
-  description: { marginHorizontal: 4, marginBottom: 10 },
+  description: { marginHorizontal: 4, marginBottom: 4 },
 });

@@ -13,8 +13,10 @@ import { useImportState } from '../hooks/useImportState';
 export function ImportScreen(): ReactElement {
   const { importer } = useServices();
   useEffect(() => importer.close, [importer]);
+  const hasSummary = useImportState((state) => state.summary !== undefined);
+  // The key resets the scroll position, so that the summary starts at its top.
   return (
-    <StackScreen title="Import" footer={<ImportFooter />}>
+    <StackScreen key={String(hasSummary)} title="Import" footer={<ImportFooter />}>
       <ImportContent />
     </StackScreen>
   );
