@@ -1,0 +1,31 @@
+import type { Coordinates } from '../../src/domain/geo/coordinates';
+import { completeJob } from '../../src/domain/jobs/job';
+import type { Point } from '../../src/domain/model/point';
+import { compileQuery } from '../../src/domain/query/compileQuery';
+
+export const QUERY_CATEGORIES = [
+  { id: 'speed', name: 'Speed cameras' },
+  { id: 'lights', name: 'Red lights' },
+  { id: 'tolls', name: 'Péages' },
+] as const;
+
+export function buildQueryPoints(fieldsList: readonly Partial<Point>[]): Point[] {
+  return fieldsList.map((fields, sequence) => ({
+    id: `point-${sequence}`,
+    sequence,
+    lat: 52,
+    lon: 4,
+    name: 'Camera',
+    categoryId: 'speed',
+    enabled: true,
+    source: 'txt',
+    createdAt: 0,
+    updatedAt: 0,
+    ...fields,
+  }));
+}
+
+export function runQuery(query: string, points: readonly Point[], position?: Coordinates): Point[] {
+  const context = { categories: QUERY_CATEGORIES, position };
+  return completeJob(compileQuery(query).filterPoints(points, context));
+}
