@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { Card } from '../../../components/Card';
+import { useDrive } from '../../../components/hooks/useServices';
+import { SquareButton } from '../../../components/SquareButton';
+import { RADII, SHADOWS } from '../../../theme/metrics';
+import { BLOCKER_TEXTS } from '../../permissions/blockerTexts';
+import { ResolveBlockerButton } from '../../permissions/components/ResolveBlockerButton';
+import { useLocationBlocker } from '../../permissions/hooks/useLocationBlocker';
+import { MapBanner } from './MapBanner';
+
+/** Says why the map cannot follow the user yet. Renders nothing once there is a position. */
+export function LocationNotice({ onClose }: { readonly onClose: () => void }): ReactElement | null {
+  const blocker = useLocationBlocker();
+  const hasFix = useDrive(({ fix }) => fix !== undefined);
+  if (!blocker) {
+    const action = { label: 'Cancel', onPress: onClose };
+    return hasFix ? null : (
+      <MapBanner icon="crosshairs-question" text="Finding your position…" action={action} />
+    );
+  }
+  return (
+    <Card role="alert" style={styles.card}>
+      <View style={styles.header}>
+        <AppText variant="rowTitle" maxFontSizeMultiplier={1.5} style={styles.title}>
+          {BLOCKER_TEXTS[blocker].title}
+        </AppText>
+        <SquareButton icon="close" label="Not now" variant="plain" onPress={onClose} />
+      </View>
+      <ResolveBlockerButton blocker={blocker} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 4, paddingTop: 4, borderRadius: RADII.row, boxShadow: SHADOWS.floating },
+  header: { flexDirection: 'row', alignItems: 'center', marginRight: -10 },
+  title: { flex: 1 },
+});

@@ -1,0 +1,75 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+import { useTabBarInset } from '../../../components/hooks/useTabBarInset';
+import { SnackbarAnchor } from '../../../components/SnackbarAnchor';
+import { UndoRedoBar } from '../../../components/UndoRedoBar';
+import { PAGE_PADDING } from '../../../theme/metrics';
+import type { MapSession } from '../session/mapSession';
+import { LocationNotice } from './LocationNotice';
+import { MapAttribution } from './MapAttribution';
+import { MapButtons } from './MapButtons';
+import { MapTopCard } from './MapTopCard';
+import { PointSheet } from './PointSheet';
+import { TileBanner } from './TileBanner';
+
+const GAP = 8;
+/** Just above the attribution, which must stay visible. */
+const SNACKBAR_BOTTOM = 24;
+
+/** Everything that floats over the map. Touches between the controls reach the map. */
+export function MapControls({ session }: { readonly session: MapSession }): ReactElement {
+  const insets = useSafeAreaInsets();
+  const tabBarInset = useTabBarInset();
+  const selection = useStore(session, (state) => state.selection);
+  const selectedPoint = useStore(session, (state) => state.selectedPoint);
+  const isFollowing = useStore(session, (state) => state.isFollowing);
+  const [hasAskedToFollow, setHasAskedToFollow] = useState(false);
+
+  function startFollowing(): void {
+    setHasAskedToFollow(true);
+    session.camera.startFollowing();
+  }
+
+  return (
+    <View style={[StyleSheet.absoluteFill, styles.overlay]}>
+      <View style={[styles.top, { paddingTop: insets.top + 12 }]}>
+        <MapTopCard session={session} />
+        <TileBanner />
+        {hasAskedToFollow && isFollowing && (
+          <LocationNotice onClose={session.camera.stopFollowing} />
+        )}
+      </View>
+      <View style={[styles.bottom, { marginBottom: selectedPoint ? GAP : tabBarInset - GAP / 2 }]}>
+        <View style={styles.row}>
+          <View style={styles.history}>
+            <UndoRedoBar />
+          </View>
+          {!selectedPoint && <MapButtons session={session} onLocate={startFollowing} />}
+        </View>
+        <MapAttribution />
+        <SnackbarAnchor bottom={SNACKBAR_BOTTOM} />
+      </View>
+      {selection && selectedPoint && (
+        <PointSheet point={selectedPoint} selection={selection} editor={session.editor} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: { pointerEvents: 'box-none' },
+  top: { gap: GAP, paddingHorizontal: PAGE_PADDING, zIndex: 1, pointerEvents: 'box-none' },
+  // When space runs out, the topmost buttons go under the cards instead of pushing the rest down.
+  bottom: {
+    flex: 1,
+    minHeight: 0,
+    justifyContent: 'flex-end',
+    gap: GAP,
+    paddingHorizontal: PAGE_PADDING,
+    pointerEvents: 'box-none',
+  },
+  row: { flexDirection: 'row', alignItems: 'flex-end', gap: GAP, pointerEvents: 'box-none' },
+  history: { flex: 1, pointerEvents: 'box-none' },
+});

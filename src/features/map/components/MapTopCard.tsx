@@ -1,0 +1,101 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
+import { useStore } from 'zustand';
+import { ActionButton } from '../../../components/ActionButton';
+import { AppText } from '../../../components/AppText';
+import { Card } from '../../../components/Card';
+import { useLibrary, useServices } from '../../../components/hooks/useServices';
+import { SquareButton } from '../../../components/SquareButton';
+import { SwitchIndicator } from '../../../components/SwitchIndicator';
+import { Touchable } from '../../../components/Touchable';
+import { formatCount } from '../../../domain/text/format';
+import { RADII, SHADOWS } from '../../../theme/metrics';
+import type { MapSession } from '../session/mapSession';
+
+const ADD_HINT = 'Hold the map to add a point';
+/** The card floats over the map, which larger text would hide. */
+const MAX_FONT_SCALE = 1.5;
+
+/** "Show filtered" while there is a search result, and otherwise what the library holds. */
+export function MapTopCard({ session }: { readonly session: MapSession }): ReactElement {
+  const result = useStore(useServices().search, (state) => state.result);
+  const isLoading = useLibrary(({ status }) => status === 'loading');
+  const isFiltered = useStore(session, (state) => state.isFiltered);
+  if (!result || isLoading) return <LibrarySummary isLoading={isLoading} />;
+
+  const summary = `${formatCount(result.points.length, 'point')} · ${result.query}`;
+  return (
+    <Card style={styles.card}>
+      <Touchable
+        role="switch"
+        label="Show filtered"
+        accessibilityHint={summary}
+        aria-checked={isFiltered}
+        onPress={() => session.setFiltered(!isFiltered)}
+        style={[styles.row, styles.wideRow]}
+      >
+        <Titles title="Show filtered" subtitle={summary} />
+        <SwitchIndicator isOn={isFiltered} />
+      </Touchable>
+    </Card>
+  );
+}
+
+function LibrarySummary({ isLoading }: { readonly isLoading: boolean }): ReactElement {
+  const navigation = useNavigation();
+  const pointCount = useLibrary((state) => state.pointCount);
+  if (isLoading) {
+    return (
+      <Card style={[styles.card, styles.row, styles.wideRow]}>
+        <Titles title="Loading your points…" subtitle="You can edit them in a moment" />
+        <ActivityIndicator aria-hidden />
+      </Card>
+    );
+  }
+  if (pointCount === 0) {
+    return (
+      <Card style={[styles.card, styles.row]}>
+        <Titles title="No points yet" subtitle={ADD_HINT} />
+        <ActionButton label="Import" variant="text" onPress={() => navigation.navigate('Import')} />
+      </Card>
+    );
+  }
+  return (
+    <Card style={[styles.card, styles.row]}>
+      <Titles title={formatCount(pointCount, 'point')} subtitle={ADD_HINT} />
+      <SquareButton
+        icon="filter-variant"
+        label="Filter points in the list"
+        variant="plain"
+        onPress={() => navigation.navigate('Tabs', { screen: 'List' })}
+      />
+    </Card>
+  );
+}
+
+function Titles(props: { readonly title: string; readonly subtitle: string }): ReactElement {
+  return (
+    <View style={styles.titles}>
+      <AppText variant="rowTitle" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        {props.title}
+      </AppText>
+      <AppText
+        variant="caption"
+        color="secondaryText"
+        numberOfLines={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+      >
+        {props.subtitle}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: 0, borderRadius: RADII.row, boxShadow: SHADOWS.floating },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 8, paddingLeft: 16, paddingRight: 8 },
+  wideRow: { paddingRight: 16 },
+  titles: { flex: 1, gap: 2, paddingVertical: 12 },
+});

@@ -1,0 +1,106 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { ClusterBubble } from '../../../components/map/ClusterBubble';
+import { MARKER_FRAME_SIZE } from '../../../components/map/markerFrame';
+import { PointPin, usePointCategory } from '../../../components/map/PointPin';
+import { PositionPuck, useVisibleFix } from '../../../components/map/PositionPuck';
+import type { Coordinates } from '../../../domain/geo/coordinates';
+import type { Cluster } from '../../../domain/map/clusters';
+import type { Point } from '../../../domain/model/point';
+import { formatCount } from '../../../domain/text/format';
+import type { MapSurfaceEvents } from '../../../platform/MapSurface';
+import { locateMarker, projectPosition, type LiveCamera } from './liveCamera';
+
+const LIFTED_SCALE = 1.25;
+const ACCESSIBILITY_ACTIONS = [{ name: 'activate' }];
+
+interface PinnedViewProps extends ViewProps {
+  readonly camera: LiveCamera;
+  readonly markerKey: string;
+  readonly position: Coordinates;
+}
+
+/** Keeps its child centred on `position` in each frame, without a React render. */
+function PinnedView({ camera, markerKey, position, ...props }: PinnedViewProps): ReactElement {
+  const marker = { ...projectPosition(position), key: markerKey };
+  const placement = useAnimatedStyle(() => {
+    const { x, y } = locateMarker(camera, marker);
+    const scale = camera.drag.get()?.key === marker.key ? LIFTED_SCALE : 1;
+    return { transform: [{ translateX: x }, { translateY: y }, { scale }] };
+  });
+  return <Animated.View accessible {...props} style={[styles.marker, placement]} />;
+}
+
+interface MarkerProps {
+  readonly camera: LiveCamera;
+  readonly events: MapSurfaceEvents;
+}
+
+/** Touches go to the surface's gestures; a screen reader activates the marker itself. */
+export const SkiaPointMarker = memo(function SkiaPointMarker(
+  props: MarkerProps & { readonly point: Point; readonly isSelected: boolean },
+): ReactElement {
+  const { camera, events, point, isSelected } = props;
+  const category = usePointCategory(point);
+  return (
+    <PinnedView
+      camera={camera}
+      markerKey={point.id}
+      position={point}
+      testID="point-marker"
+      role="button"
+      aria-label={`${point.name}, ${category.name}`}
+      accessibilityActions={ACCESSIBILITY_ACTIONS}
+      onAccessibilityAction={() => events.onPointPress(point.id)}
+    >
+      <PointPin point={point} category={category} isSelected={isSelected} />
+    </PinnedView>
+  );
+});
+
+export const SkiaClusterMarker = memo(function SkiaClusterMarker(
+  props: MarkerProps & { readonly cluster: Cluster },
+): ReactElement {
+  const { camera, events, cluster } = props;
+  return (
+    <PinnedView
+      camera={camera}
+      markerKey={cluster.key}
+      position={cluster}
+      testID="cluster-marker"
+      role="button"
+      aria-label={formatCount(cluster.count, 'point')}
+      accessibilityActions={ACCESSIBILITY_ACTIONS}
+      onAccessibilityAction={() => events.onClusterPress(cluster.getPoints())}
+    >
+      <ClusterBubble count={cluster.count} />
+    </PinnedView>
+  );
+});
+
+/** Reads the fix itself, so that a fix re-renders no other marker. */
+export function SkiaPositionMarker(props: {
+  readonly camera: LiveCamera;
+  readonly isActive: boolean;
+}): ReactElement | null {
+  const fix = useVisibleFix(props.isActive);
+  if (!fix) return null;
+  return (
+    <PinnedView
+      camera={props.camera}
+      markerKey="position"
+      position={fix}
+      role="img"
+      aria-label="My position"
+    >
+      <View style={{ transform: [{ rotate: `${fix.headingDeg ?? 0}deg` }] }}>
+        <PositionPuck hasHeading={fix.headingDeg !== undefined} />
+      </View>
+    </PinnedView>
+  );
+}
+
+const styles = StyleSheet.create({
+  marker: { position: 'absolute', left: -MARKER_FRAME_SIZE / 2, top: -MARKER_FRAME_SIZE / 2 },
+});
