@@ -36,6 +36,7 @@ export async function startPreview(): Promise<void> {
   });
   services.settings.subscribe(({ tier }) => saveStoreTier(tier));
   await services.started;
+  await services.storage.waitUntilIdle();
 
   if (parameters.has('skipOnboarding'))
     services.settings.setState({ hasCompletedOnboarding: true });

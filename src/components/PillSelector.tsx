@@ -16,6 +16,8 @@ interface PillSelectorProps<TValue> {
 export function PillSelector<TValue>(props: PillSelectorProps<TValue>): ReactElement {
   const { label, options, value, onChange } = props;
   const colors = useColors();
+  // Equal widths while the labels fit; larger text widens a pill and wraps the row.
+  const minWidth = `${Math.floor(99 / options.length)}%` as const;
   return (
     <View
       role="radiogroup"
@@ -33,7 +35,7 @@ export function PillSelector<TValue>(props: PillSelectorProps<TValue>): ReactEle
             onPress={() => {
               onChange(option.value);
             }}
-            style={[styles.pill, isSelected && { backgroundColor: colors.button }]}
+            style={[styles.pill, { minWidth }, isSelected && { backgroundColor: colors.button }]}
           >
             <AppText
               variant="button"

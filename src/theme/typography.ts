@@ -8,7 +8,7 @@ export const TEXT_STYLES = {
   rowTitle: { fontSize: 16, fontWeight: '600' },
   body: { fontSize: 15, lineHeight: 21 },
   button: { fontSize: 15, fontWeight: '700' },
-  caption: { fontSize: 13, fontWeight: '500' },
+  caption: { fontSize: 13, lineHeight: 17, fontWeight: '500' },
   label: { fontSize: 13, fontWeight: '600', letterSpacing: 0.5, textTransform: 'uppercase' },
 } as const satisfies Record<string, TextStyle>;
 

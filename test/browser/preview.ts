@@ -27,9 +27,13 @@ interface PreviewOptions {
 /** Opens the preview without its control panel and without a position. */
 export async function openPreview(page: Page, options: PreviewOptions = {}): Promise<void> {
   const { isFirstRun = false, tier = 'free' } = options;
+  await openPreviewUrl(page, `/?bare&tier=${tier}${isFirstRun ? '' : '&skipOnboarding'}`);
+}
+
+export async function openPreviewUrl(page: Page, url: string): Promise<void> {
   // Fast Refresh would reload the page when a file is saved during the test.
   await page.routeWebSocket(/.*/, () => undefined);
-  await page.goto(`/?bare&tier=${tier}${isFirstRun ? '' : '&skipOnboarding'}`);
+  await page.goto(url);
   await page.getByRole('button').first().waitFor({ timeout: BUNDLE_TIMEOUT_MS });
 }
 

@@ -1,5 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { App } from '../../src/App';
+import type { PermissionStatus } from '../../src/domain/model/permissions';
 import { flushPromises, startServices, type StartOptions, type TestContext } from './startServices';
 
 interface RenderOptions extends StartOptions {
@@ -26,4 +27,15 @@ export async function pressControl(name: string | RegExp, role = 'button'): Prom
 
 export async function openTab(name: 'Home' | 'Radar' | 'List' | 'Map' | 'Settings'): Promise<void> {
   await pressControl(name, 'tab');
+}
+
+/** Changes permissions as the Settings app does, and waits until the screens have followed. */
+export async function setPermissions(
+  { standIns }: TestContext,
+  changes: Partial<PermissionStatus>,
+): Promise<void> {
+  await act(async () => {
+    standIns.permissions.setStatus(changes);
+    await flushPromises();
+  });
 }

@@ -5,7 +5,9 @@ const DECIMAL_NUMBER = /^\s*[+\-\u2212]?(?:\d+(?:[.,]\d*)?|[.,]\d+)(?:e[+-]?\d+)
  * for anything else, including the empty string and dates, which `Number` and `parseFloat` accept.
  */
 export function parseDecimal(text: string): number | undefined {
-  if (!DECIMAL_NUMBER.test(text)) return undefined;
   const value = Number(text);
+  // Only a decimal literal gives a finite non-integer, so most coordinates skip the slow pattern.
+  if (Number.isFinite(value) && !Number.isInteger(value)) return value;
+  if (!DECIMAL_NUMBER.test(text)) return undefined;
   return Number.isNaN(value) ? Number(text.replace(',', '.').replace('\u2212', '-')) : value;
 }

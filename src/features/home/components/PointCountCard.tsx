@@ -10,6 +10,7 @@ import { Touchable } from '../../../components/Touchable';
 import { POINT_LIMIT_BY_TIER } from '../../../domain/model/tier';
 import { formatCount, formatInteger } from '../../../domain/text/format';
 import { RADII } from '../../../theme/metrics';
+import { useNearestDistance } from '../hooks/useNearestDistance';
 
 export function PointCountCard(): ReactElement {
   const navigation = useNavigation();
@@ -17,6 +18,7 @@ export function PointCountCard(): ReactElement {
   const pointCount = useLibrary((state) => state.pointCount);
   const pointLimit = POINT_LIMIT_BY_TIER[tier];
   const description = useLibraryDescription();
+  const nearestDistance = useNearestDistance();
   return (
     <Touchable
       label={`${formatInteger(pointCount)} of ${formatCount(pointLimit, 'point')}, ${tier} version`}
@@ -36,7 +38,9 @@ export function PointCountCard(): ReactElement {
           <Badge text={tier} tone={tier === 'full' ? 'success' : 'accent'} />
         </View>
         <AppText color="secondaryText" style={styles.description}>
-          {description}
+          {nearestDistance === undefined
+            ? description
+            : `${description} · nearest ${nearestDistance}`}
         </AppText>
         <ProgressTrack
           label="Points used"

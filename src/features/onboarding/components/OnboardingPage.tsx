@@ -11,6 +11,7 @@ interface OnboardingPageProps {
   readonly title: string;
   readonly message: string;
   readonly isCurrent: boolean;
+  readonly pageHeight?: number;
   /** The illustration. */
   readonly children: ReactNode;
 }
@@ -19,12 +20,13 @@ export function OnboardingPage({
   title,
   message,
   isCurrent,
+  pageHeight,
   children,
 }: OnboardingPageProps): ReactElement {
   const { width, height } = useSafeAreaFrame();
   const scale = Math.min(1, (height / FULL_SIZE_SCREEN_HEIGHT) ** 1.7);
   return (
-    <View aria-hidden={!isCurrent} style={{ width }}>
+    <View aria-hidden={!isCurrent} style={{ width, height: pageHeight }}>
       <ScrollView style={styles.scroller} contentContainerStyle={styles.content}>
         <View
           aria-hidden

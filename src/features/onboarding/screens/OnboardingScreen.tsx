@@ -49,6 +49,7 @@ export function OnboardingScreen(): ReactElement {
   const canRequestLocation = useDrive((state) => state.permissions?.location === 'undetermined');
   const pagerRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const [pageIndex, setPageIndex] = useState(0);
+  const [pageHeight, setPageHeight] = useState<number>();
 
   function showPage(index: number): void {
     setPageIndex(index);
@@ -86,11 +87,13 @@ export function OnboardingScreen(): ReactElement {
 
   const padding = { paddingTop: insets.top + 12, paddingBottom: Math.max(insets.bottom, 8) };
   return (
-    <View style={[styles.screen, padding, { backgroundColor: colors.page }]}>
+    <View style={[styles.fill, padding, { backgroundColor: colors.page }]}>
       <ScrollView
         ref={pagerRef}
         horizontal
         pagingEnabled
+        style={styles.fill}
+        onLayout={({ nativeEvent }) => setPageHeight(nativeEvent.layout.height)}
         showsHorizontalScrollIndicator={false}
         onMomentumScrollEnd={({ nativeEvent }) =>
           setPageIndex(Math.round(nativeEvent.contentOffset.x / width))
@@ -102,6 +105,7 @@ export function OnboardingScreen(): ReactElement {
             title={title}
             message={message}
             isCurrent={index === pageIndex}
+            pageHeight={pageHeight}
           >
             <Illustration />
           </OnboardingPage>
@@ -138,7 +142,7 @@ export function OnboardingScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1 },
+  fill: { flex: 1 },
   dots: { flexDirection: 'row', justifyContent: 'center', gap: 6, paddingVertical: 16 },
   dot: { width: 8, height: 8, borderRadius: 4 },
   buttons: { gap: 4, paddingHorizontal: PAGE_PADDING },

@@ -65,7 +65,7 @@ function RadarContent(): ReactElement {
         <View style={styles.scope}>{scopeSize > 0 && <RadarScope size={scopeSize} />}</View>
         <View style={styles.windscreenButton}>
           <SquareButton
-            icon="car-windshield"
+            icon="flip-horizontal"
             label="Windscreen mode"
             onPress={() => navigation.navigate('Windscreen')}
           />

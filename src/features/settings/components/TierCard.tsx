@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 import appIcon from '../../../../assets/images/icon.png';
 import { ActionButton } from '../../../components/ActionButton';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
-import { useLibrary, useSetting } from '../../../components/hooks/useServices';
+import { useLibrary, useServices, useSetting } from '../../../components/hooks/useServices';
 import { POINT_LIMIT_BY_TIER } from '../../../domain/model/tier';
 import { formatCount, formatInteger } from '../../../domain/text/format';
 
@@ -15,6 +16,12 @@ export function TierCard(): ReactElement {
   const pointCount = useLibrary((state) => state.pointCount);
   const usage = `${formatInteger(pointCount)} of ${formatCount(POINT_LIMIT_BY_TIER[tier], 'point')}`;
   const isFull = tier === 'full';
+  const hasStorageProblem = useStore(
+    useServices().storage,
+    (state) => state.libraryProblem !== undefined,
+  );
+  const isSaved = isFull && !hasStorageProblem;
+  const unsavedText = isFull ? 'Not saved. Home says why.' : 'Not saved when the app closes';
   return (
     <Card style={styles.card}>
       <View style={styles.summary}>
@@ -24,8 +31,8 @@ export function TierCard(): ReactElement {
           <AppText variant="caption" color="secondaryText">
             {usage}
           </AppText>
-          <AppText variant="caption" color={isFull ? 'successText' : 'warningText'}>
-            {isFull ? 'Saved on this phone' : 'Not saved when the app closes'}
+          <AppText variant="caption" color={isSaved ? 'successText' : 'warningText'}>
+            {isSaved ? 'Saved on this phone' : unsavedText}
           </AppText>
         </View>
       </View>

@@ -1,0 +1,121 @@
+import { UNCATEGORISED } from '../../domain/model/category';
+import { createPointChangeSet, NO_CHANGES, type ChangeSet } from '../../domain/model/changeSet';
+import type { Point } from '../../domain/model/point';
+import { createLibraryStore, type LibraryStore } from './libraryStore';
+
+const CAMERAS = { ...UNCATEGORISED, id: 'cameras', name: 'Cameras' };
+
+function createPoint(sequence: number, fields: Partial<Point> = {}): Point {
+  const identity = { id: `point-${sequence}`, sequence, createdAt: 0, updatedAt: 0 };
+  return {
+    ...identity,
+    lat: 52,
+    lon: 4,
+    name: 'Camera',
+    categoryId: UNCATEGORISED.id,
+    enabled: true,
+    source: 'txt',
+    ...fields,
+  };
+}
+
+function createLibrary(points: readonly Point[] = [], pointLimit = 100): LibraryStore {
+  const library = createLibraryStore(() => pointLimit);
+  library.load(points, [CAMERAS]);
+  return library;
+}
+
+const createAddition = (...after: Point[]): ChangeSet =>
+  createPointChangeSet('add', { before: [], after });
+const createDeletion = (...before: Point[]): ChangeSet =>
+  createPointChangeSet('delete', { before, after: [] });
+const createUpdate = (point: Point, fields: Partial<Point>): ChangeSet =>
+  createPointChangeSet('edit', { before: [point], after: [{ ...point, ...fields }] });
+
+const [first, second, third] = [createPoint(0), createPoint(1), createPoint(5000)];
+
+test('undoing a delete restores the insertion order', () => {
+  const library = createLibrary([first, second, third]);
+  library.apply(createDeletion(first, second));
+
+  library.undo();
+
+  expect(library.getPoints()).toEqual([first, second, third]);
+});
+
+test('a moved point is found at its new position only', () => {
+  const library = createLibrary([first]);
+
+  library.apply(createUpdate(first, { lat: 48 }));
+
+  expect(library.getGrid().findWithinRadius(first, 100)).toEqual([]);
+  expect(library.getGrid().findWithinRadius({ lat: 48, lon: 4 }, 100)).toHaveLength(1);
+});
+
+test('a new change clears the redo stack', () => {
+  const library = createLibrary();
+  library.apply(createAddition(first));
+  library.undo();
+
+  library.apply(createAddition(second));
+
+  expect(library.redo()).toBeUndefined();
+});
+
+test('listeners receive an undo as the inverse change set', () => {
+  const library = createLibrary();
+  library.apply(createAddition(first));
+  const listener = jest.fn();
+  library.subscribeToChanges(listener);
+
+  library.undo();
+
+  expect(listener.mock.calls).toEqual([[{ ...createDeletion(first), label: 'add' }]]);
+});
+
+test('a reserved sequence follows the highest loaded one', () => {
+  expect(createLibrary([third, first]).reserveSequences(10)).toBe(5001);
+});
+
+describe('the point limit', () => {
+  test('refuses an addition past it', () => {
+    expect(createLibrary([first], 1).apply(createAddition(second))).toBe('overLimit');
+  });
+
+  test('lets a library that is over it be edited', () => {
+    expect(createLibrary([first, second], 1).apply(createUpdate(first, { name: 'New' }))).toBe(
+      'applied',
+    );
+  });
+});
+
+test('a change is refused while the library is loading', () => {
+  const library = createLibrary();
+  library.reset('loading');
+
+  expect(library.apply(createAddition(first))).toBe('loading');
+});
+
+describe('a conflict', () => {
+  const inCameras = createPoint(2, { categoryId: CAMERAS.id });
+  const deleteCategory = (category = CAMERAS): ChangeSet => ({
+    label: 'delete',
+    points: NO_CHANGES,
+    categories: { before: [category], after: [] },
+  });
+
+  test.each([
+    ['an outdated record', createDeletion({ ...first })],
+    ['a taken id', createAddition(createPoint(9, { id: first.id }))],
+    ['a taken sequence', createAddition(createPoint(first.sequence, { id: 'other' }))],
+    ['an unknown category', createAddition(createPoint(9, { categoryId: 'unknown' }))],
+    ['deleting a category that has points', deleteCategory()],
+    ['deleting Uncategorised', deleteCategory(UNCATEGORISED)],
+  ])('is reported, and changes nothing, for %s', (_, changeSet) => {
+    const library = createLibrary([first, inCameras]);
+    const stateBefore = library.getState();
+
+    expect(library.apply(changeSet)).toBe('conflict');
+    expect(library.getState()).toBe(stateBefore);
+  });
+});
