@@ -19,15 +19,14 @@ const TOLERANCE_STEPS_M = [
 ];
 
 interface DuplicatesSummaryProps {
-  /** Undefined while the search runs. */
-  readonly groups?: readonly DuplicateGroup[];
+  readonly groups: readonly DuplicateGroup[];
   readonly toleranceM: number;
   readonly onToleranceChange: (toleranceM: number) => void;
 }
 
 /** The tolerance slider, and what "Keep first of each" would delete at that tolerance. */
 export function DuplicatesSummary(props: DuplicatesSummaryProps): ReactElement {
-  const { groups = [], toleranceM, onToleranceChange } = props;
+  const { groups, toleranceM, onToleranceChange } = props;
   const units = useSetting('units');
   const duplicatesText = formatCount(countDuplicates(groups), 'duplicate');
   return (
