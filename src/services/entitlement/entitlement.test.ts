@@ -154,6 +154,18 @@ describe('a refund', () => {
     expect(context.services.snackbar.getState().message?.text).toMatch(/saved points are kept/);
   });
 
+  test('waits for the foreground, so that background alerts never end unnoticed', async () => {
+    const context = await startWithPoints('full');
+    context.standIns.lifecycle.setInForeground(false);
+    await refundPurchase(context);
+    expect(getTier(context)).toBe('full');
+
+    context.standIns.lifecycle.setInForeground(true);
+    await flushPromises();
+
+    expect(getTier(context)).toBe('free');
+  });
+
   test('leaves the database untouched by later edits', async () => {
     const context = await startWithPoints('full');
     const storedBytes = context.standIns.databases.readFile('library.db');

@@ -57,7 +57,8 @@ export function createEntitlement(
     if (tier === 'full') raiseTier();
     // Offline, a store answers from a cache that may be empty.
     const isConfirmed = wasOnline && network.isOnline() && requestRevision === revision;
-    if (tier === 'free' && isConfirmed) lowerTier();
+    // In the background, emptying the library would end a drive's alerts without the user knowing.
+    if (tier === 'free' && isConfirmed && lifecycle.isInForeground()) lowerTier();
   }
 
   async function requestPurchase(): Promise<PurchaseOutcome> {

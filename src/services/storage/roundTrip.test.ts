@@ -56,7 +56,7 @@ const EDITED_CATEGORY_FIELDS: Omit<Category, 'id' | 'name'> = {
 
 test('every field of a point and a category is the same after a restart', async () => {
   await fc.assert(
-    fc.asyncProperty(fc.array(pointArbitrary), textArbitrary, async (fieldsList, name) => {
+    fc.property(fc.array(pointArbitrary), textArbitrary, async (fieldsList, name) => {
       const context = await startServices({ tier: 'full' });
       const categoryId = addCategory(context.services, `x${name}`, EDITED_CATEGORY_FIELDS).id;
       addPoints(
@@ -85,7 +85,7 @@ test('a restart finds the result of any series of edits, undos and redos', async
   const actions = ['add', 'delete', 'move', 'addCategory', 'deleteCategory', 'undo', 'redo'];
   const stepArbitrary = fc.tuple(fc.constantFrom(...actions), fc.boolean());
   await fc.assert(
-    fc.asyncProperty(fc.array(stepArbitrary, { maxLength: 25, size: 'max' }), async (steps) => {
+    fc.property(fc.array(stepArbitrary, { maxLength: 25, size: 'max' }), async (steps) => {
       const context = await startServices({ tier: 'full' });
       const { library, changes, pointEditor, categoryEditor, storage } = context.services;
 

@@ -55,6 +55,8 @@ export function createSettingsStorage(
   async function replaceDamagedFile(error: unknown): Promise<void> {
     if (!isDamageError(error)) throw error;
     await file.quarantine();
+    // Once they are restored, the settings are in memory and nothing is lost.
+    if (!isRestored) status.reportSettingsReset();
     savedSettings = defaultSettings;
     await restoreAndSave();
   }

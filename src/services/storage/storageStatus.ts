@@ -20,6 +20,7 @@ export interface StorageStatus extends ReadonlyStore<StorageState> {
   announceNextFailure(): void;
   reportDamage(recoveredPointCount: number): void;
   dismissDamageReport(): void;
+  reportSettingsReset(): void;
 }
 
 const MESSAGE_BY_PROBLEM: Readonly<Record<LibraryProblem, string>> = {
@@ -63,6 +64,10 @@ export function createStorageStatus(snackbar: SnackbarStore): StorageStatus {
     reportDamage(recoveredPointCount) {
       setState({ recoveredPointCount });
       snackbar.show({ text: 'Your saved points were damaged. See Home for what was recovered.' });
+    },
+
+    reportSettingsReset() {
+      snackbar.show({ text: 'Your settings were damaged and have been reset. Please check them.' });
     },
 
     dismissDamageReport() {

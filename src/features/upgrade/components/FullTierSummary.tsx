@@ -52,7 +52,7 @@ export function FullTierSummary(): ReactElement {
           icon="advertisements-off"
           iconColor={colors.violet}
           title="No ads"
-          subtitle="None is loaded or shown"
+          subtitle="Just your points and the road"
         />
       </Section>
     </StackScreen>

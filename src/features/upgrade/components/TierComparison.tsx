@@ -19,11 +19,11 @@ interface Feature extends Readonly<Record<Tier, string | boolean>> {
 
 const FEATURES: readonly Feature[] = [
   {
-    name: 'Points',
+    name: 'Point limit',
     free: formatInteger(POINT_LIMIT_BY_TIER.free),
     full: formatInteger(POINT_LIMIT_BY_TIER.full),
   },
-  { name: 'Saved when you close the app', free: false, full: true },
+  { name: 'Points are saved', free: false, full: true },
   { name: 'No ads', free: false, full: true },
   { name: 'Alerts, radar and map', free: true, full: true },
   { name: 'Import and export', free: true, full: true },

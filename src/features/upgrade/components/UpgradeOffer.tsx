@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { ActionButton } from '../../../components/ActionButton';
 import { AppText } from '../../../components/AppText';
@@ -27,12 +27,12 @@ export function UpgradeOffer(): ReactElement {
 
   const footer = (
     <>
-      <View aria-live="polite">
+      <ScrollView aria-live="polite" style={styles.notice}>
         <PurchaseNotice
           outcome={outcome}
           isPriceUnavailable={priceState.status === 'unavailable'}
         />
-      </View>
+      </ScrollView>
       {priceState.status === 'ready' ? (
         <ActionButton
           label={`Buy for ${priceState.price}`}
@@ -63,7 +63,7 @@ export function UpgradeOffer(): ReactElement {
       <UpgradeHero
         icon="radar"
         title="Get the full version"
-        message="Keep every point, ready for every drive. Pay once, with no subscription."
+        message={'Keep every point for every drive.\nPay once, with no subscription.'}
       />
       <TierComparison />
       {pointCount > 0 && (
@@ -76,5 +76,7 @@ export function UpgradeOffer(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  // With large text on a small phone, the notice scrolls and the buttons stay on the screen.
+  notice: { flexGrow: 0, maxHeight: 200 },
   footnote: { textAlign: 'center' },
 });
