@@ -12,8 +12,8 @@ import {
 import type { LocationFeed } from './locationFeed';
 import type { PermissionMonitor } from './permissionMonitor';
 
-/** Also the time that Android gets to post the persistent notification after a start. */
 const CHECK_INTERVAL_MS = 5000;
+const STOP_SOUND_TIMEOUT_MS = 4000;
 
 export interface BackgroundMode {
   start(): void;
@@ -35,7 +35,6 @@ export function createBackgroundMode(
   const { backgroundService, clock, lifecycle, notifier } = adapters;
   let queueTail = Promise.resolve();
   let shownText: NotificationText | undefined;
-  let startedAt = 0;
   let checkedAt = 0;
 
   const isOn = (): boolean => drive.getState().backgroundStatus === 'on';
@@ -65,7 +64,7 @@ export function createBackgroundMode(
       drive.setState({ backgroundStatus: 'off', backgroundStopMessage: START_FAILURE_MESSAGE });
       return;
     }
-    startedAt = checkedAt = clock.now();
+    checkedAt = clock.now();
     drive.setState({ backgroundStatus: 'on' });
   }
 
@@ -73,26 +72,28 @@ export function createBackgroundMode(
     if (!isOn()) return;
     const backgroundStopMessage = reason && describeStopReason(reason);
     drive.setState({ backgroundStatus: 'off', backgroundStopMessage, isMuted: false });
-    if (backgroundStopMessage) {
-      // Android refuses a sound that starts in the background after the service has stopped.
-      channel.play({ kind: 'notice' }, { soundId: 'alerts-stopped', playbackRate: 1 });
-      void notifier.show('alertsStopped', {
-        title: 'Roadcue alerts have stopped',
-        body: backgroundStopMessage,
-      });
-    }
+    // Android silences background audio as soon as the service stops, so the sound comes first.
+    if (backgroundStopMessage) await announceStop(backgroundStopMessage);
     await backgroundService.stop();
+  }
+
+  /** In the background, resolves when the sound has ended; one that is replaced reports no end. */
+  function announceStop(body: string): Promise<void> {
+    void notifier.show('alertsStopped', { title: 'Roadcue alerts have stopped', body });
+    return new Promise((resolve) => {
+      if (lifecycle.isInForeground()) resolve();
+      else clock.startTimer(resolve, STOP_SOUND_TIMEOUT_MS);
+      channel.play({ kind: 'notice' }, { soundId: 'alerts-stopped', playbackRate: 1 }, resolve);
+    });
   }
 
   async function checkService(): Promise<void> {
     if (!isOn()) return;
     await permissionMonitor.refresh();
     const { permissions } = drive.getState();
-    const problem =
+    const status =
       (permissions && findBackgroundBlocker(permissions)) ?? (await backgroundService.getStatus());
-    const isStillPosting =
-      problem === 'notificationRemoved' && clock.now() - startedAt < CHECK_INTERVAL_MS;
-    if (problem !== 'running' && !isStillPosting) await stopService(problem);
+    if (status !== 'running') await stopService(status);
   }
 
   function scheduleCheck(): void {
