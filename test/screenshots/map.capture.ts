@@ -80,6 +80,7 @@ test('map of many points', async ({ page }) => {
     addPoints(services, generateCameras(25_693));
   });
   await openTab(page, 'Map');
+  await pressButton(page, 'Show all points');
   await captureMap(page, 'clusters');
 
   await page.evaluate(() => window.roadcue.standIns.network.setOnline(false));

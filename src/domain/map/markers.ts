@@ -7,9 +7,9 @@ import type { Viewport } from './viewport';
 export const MAX_MARKER_COUNT = 300;
 /** Markers this far outside the viewport are included, so that a pan reveals them already drawn. */
 const VIEWPORT_MARGIN = 64;
-/** A cell is a tile of two levels down: 64 to 128 pixels wide. */
+/** A cell is a tile of two levels down: 45 to 90 pixels wide. */
 const CELL_LEVEL_OFFSET = 2;
-const MIN_BUBBLE_DISTANCE = 72;
+const MIN_BUBBLE_DISTANCE = 60;
 export const MIN_PIN_DISTANCE = 44;
 
 /** What a map surface draws. Both lists together hold at most `MAX_MARKER_COUNT` entries. */
@@ -21,6 +21,11 @@ export interface Markers {
 
 export const NO_MARKERS: Markers = { points: [], clusters: [] };
 
+/** Clusters change at each half level, and not in every frame of a pinch. */
+export function getClusterZoom(zoom: number): number {
+  return Math.floor(zoom * 2) / 2;
+}
+
 /** The visible points, or their counts by screen cell when there are too many to mount. */
 export function selectMarkers(index: CellIndex, viewport: Viewport): Markers {
   const cells = findVisibleCells(index, viewport);
@@ -31,7 +36,7 @@ export function selectMarkers(index: CellIndex, viewport: Viewport): Markers {
     };
   }
   const clusters = cells.map(createCellCluster).sort((first, second) => second.count - first.count);
-  const zoom = Math.floor(viewport.zoom);
+  const zoom = getClusterZoom(viewport.zoom);
   return separatePoints(mergeOverlappingClusters(clusters, zoom, MIN_BUBBLE_DISTANCE));
 }
 
@@ -58,7 +63,7 @@ function findVisibleCells(index: CellIndex, viewport: Viewport): Cell[] {
     width: viewport.width + 2 * VIEWPORT_MARGIN,
     height: viewport.height + 2 * VIEWPORT_MARGIN,
   };
-  let level = Math.floor(viewport.zoom) + CELL_LEVEL_OFFSET;
+  let level = Math.round(viewport.zoom) + CELL_LEVEL_OFFSET;
   let cellIds = listVisibleTiles(area, level);
   // A tablet shows more cells than there may be markers, and gets larger ones.
   while (cellIds.length > MAX_MARKER_COUNT) cellIds = listVisibleTiles(area, --level);

@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import { useDrive, useLibrary, useServices } from '../../../components/hooks/useServices';
 import { SquareButton } from '../../../components/SquareButton';
 import { ZOOM_RANGE } from '../../../domain/map/viewport';
+import { DRIVING_TARGET_SIZE } from '../../../theme/metrics';
 import type { MapSession } from '../session/mapSession';
 
 /** Below this height the zoom buttons would reach the top card; a double tap still zooms in. */
@@ -59,6 +60,7 @@ export function MapButtons({ session, onLocate }: MapButtonsProps): ReactElement
       <SquareButton
         icon="map-marker-plus"
         variant="primary"
+        size={DRIVING_TARGET_SIZE}
         label={isFollowingFix ? 'Mark my position' : 'Add a point at the centre'}
         onPress={
           isFollowingFix
@@ -71,6 +73,6 @@ export function MapButtons({ session, onLocate }: MapButtonsProps): ReactElement
 }
 
 const styles = StyleSheet.create({
-  column: { gap: 8, alignSelf: 'flex-end', pointerEvents: 'box-none' },
+  column: { gap: 8, alignItems: 'flex-end', pointerEvents: 'box-none' },
   zoomButtons: { gap: 8, marginBottom: 8, pointerEvents: 'box-none' },
 });

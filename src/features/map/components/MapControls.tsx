@@ -15,8 +15,6 @@ import { PointSheet } from './PointSheet';
 import { TileBanner } from './TileBanner';
 
 const GAP = 8;
-/** Just above the attribution, which must stay visible. */
-const SNACKBAR_BOTTOM = 24;
 
 /** Everything that floats over the map. Touches between the controls reach the map. */
 export function MapControls({ session }: { readonly session: MapSession }): ReactElement {
@@ -44,12 +42,14 @@ export function MapControls({ session }: { readonly session: MapSession }): Reac
       <View style={[styles.bottom, { marginBottom: selectedPoint ? GAP : tabBarInset - GAP / 2 }]}>
         <View style={styles.row}>
           <View style={styles.history}>
+            <View style={styles.snackbarArea}>
+              <SnackbarAnchor bottom={GAP} />
+            </View>
             <UndoRedoBar />
           </View>
           {!selectedPoint && <MapButtons session={session} onLocate={startFollowing} />}
         </View>
         <MapAttribution />
-        <SnackbarAnchor bottom={SNACKBAR_BOTTOM} />
       </View>
       {selection && selectedPoint && (
         <PointSheet point={selectedPoint} selection={selection} editor={session.editor} />
@@ -70,6 +70,15 @@ const styles = StyleSheet.create({
     paddingHorizontal: PAGE_PADDING,
     pointerEvents: 'box-none',
   },
-  row: { flexDirection: 'row', alignItems: 'flex-end', gap: GAP, pointerEvents: 'box-none' },
-  history: { flex: 1, pointerEvents: 'box-none' },
+  row: {
+    flex: 1,
+    minHeight: 0,
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    gap: GAP,
+    pointerEvents: 'box-none',
+  },
+  history: { flex: 1, alignSelf: 'stretch', justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  // The snackbar keeps the page padding from its parent's sides, which this cancels.
+  snackbarArea: { flex: 1, marginHorizontal: -PAGE_PADDING, pointerEvents: 'box-none' },
 });

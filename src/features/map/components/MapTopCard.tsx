@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { ActionButton } from '../../../components/ActionButton';
 import { AppText } from '../../../components/AppText';
@@ -12,6 +11,7 @@ import { SwitchIndicator } from '../../../components/SwitchIndicator';
 import { Touchable } from '../../../components/Touchable';
 import { formatCount } from '../../../domain/text/format';
 import { RADII, SHADOWS } from '../../../theme/metrics';
+import { useColors } from '../../../theme/theme';
 import type { MapSession } from '../session/mapSession';
 
 const ADD_HINT = 'Hold the map to add a point';
@@ -45,12 +45,13 @@ export function MapTopCard({ session }: { readonly session: MapSession }): React
 
 function LibrarySummary({ isLoading }: { readonly isLoading: boolean }): ReactElement {
   const navigation = useNavigation();
+  const colors = useColors();
   const pointCount = useLibrary((state) => state.pointCount);
   if (isLoading) {
     return (
       <Card style={[styles.card, styles.row, styles.wideRow]}>
         <Titles title="Loading your points…" subtitle="You can edit them in a moment" />
-        <ActivityIndicator aria-hidden />
+        <ActivityIndicator color={colors.accent} aria-hidden />
       </Card>
     );
   }

@@ -21,7 +21,7 @@ export function TileBanner(): ReactElement | null {
   return (
     <MapBanner
       icon="cloud-alert"
-      text="Map unavailable. No saved map for this area."
+      text="The map could not be loaded."
       action={{ label: 'Retry', onPress: tiles.retry }}
     />
   );

@@ -25,6 +25,7 @@ export function MapScreen({ route }: ScreenProps<'Map'>): ReactElement {
 
   return (
     <View
+      testID="map-screen"
       style={[styles.screen, { backgroundColor: colors.mapBackground }]}
       onLayout={({ nativeEvent }) => session.setSize(nativeEvent.layout)}
     >

@@ -2,7 +2,7 @@ import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useServices } from '../../../components/hooks/useServices';
-import { clusterOverlappingPoints } from '../../../domain/map/markers';
+import { clusterOverlappingPoints, getClusterZoom } from '../../../domain/map/markers';
 import { unprojectPosition } from '../../../domain/map/viewport';
 import type { MapSurfaceProps } from '../../../platform/MapSurface';
 import { SkiaGround } from './SkiaGround';
@@ -16,8 +16,7 @@ export function SkiaSurface(props: MapSurfaceProps): ReactElement {
   const { viewport, markers, selectedPoint, isActive, events } = props;
   const { vibrator } = useServices().adapters;
   const camera = useLiveCamera(props);
-  // Clusters change at each half level, and not in every frame of a pinch.
-  const zoom = Math.floor(viewport.zoom * 2) / 2;
+  const zoom = getClusterZoom(viewport.zoom);
   const shownMarkers = useMemo(() => clusterOverlappingPoints(markers, zoom), [markers, zoom]);
   const targets = useMemo(
     () => listTouchTargets(shownMarkers, selectedPoint),

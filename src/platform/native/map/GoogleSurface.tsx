@@ -17,6 +17,8 @@ import { GoogleTileLayer } from './GoogleTileLayer';
 import { convertFromLatLng, convertFromRegion, convertToLatLng, convertToRegion } from './regions';
 
 const CAMERA_DURATION_MS = 400;
+/** These props are deprecated for Apple Maps only; the Google provider has no others. */
+const ZOOM_LIMITS = { minZoomLevel: ZOOM_RANGE.min, maxZoomLevel: ZOOM_RANGE.max };
 /** The library clusters about one zoom level out, so this is 36 to 72 pixels on screen. */
 const CLUSTER_RADIUS = 36;
 
@@ -63,8 +65,7 @@ export function GoogleSurface(
       mapType="none"
       initialRegion={initialRegion}
       mapPadding={isReady ? mapPadding : undefined}
-      minZoomLevel={ZOOM_RANGE.min}
-      maxZoomLevel={ZOOM_RANGE.max}
+      {...ZOOM_LIMITS}
       rotateEnabled={false}
       pitchEnabled={false}
       toolbarEnabled={false}
@@ -86,6 +87,8 @@ export function GoogleSurface(
         if (isGesture) events.onGestureStart();
       }}
       onRegionChangeComplete={(region) => {
+        // A map that is not laid out reports an empty region.
+        if (region.latitudeDelta <= 0) return;
         events.onCameraChange(convertFromRegion(region, viewport.width));
       }}
       onPress={({ nativeEvent }) => {

@@ -1,0 +1,45 @@
+import { Platform } from 'react-native';
+import { createNativeMapPlatform } from './nativeMapPlatform';
+
+let mockMapsConfig: object | undefined;
+
+jest.mock('expo-constants', () => ({
+  __esModule: true,
+  default: {
+    get expoConfig() {
+      return {
+        android: { package: 'app.roadcue' },
+        ios: { bundleIdentifier: 'app.roadcue' },
+        extra: { maps: mockMapsConfig },
+      };
+    },
+  },
+}));
+
+afterEach(() => jest.restoreAllMocks());
+
+it('has neither a native surface nor a tile source without keys', () => {
+  mockMapsConfig = undefined;
+  expect(createNativeMapPlatform()).toEqual({});
+});
+
+it("has a native surface only with this platform's key", () => {
+  mockMapsConfig = { hasAndroidKey: true, hasIosKey: false };
+  expect(createNativeMapPlatform().loadNativeSurface !== undefined).toBe(Platform.OS === 'android');
+});
+
+it("identifies the app to the Map Tiles API with this platform's headers", async () => {
+  const fetchMock = jest.spyOn(globalThis, 'fetch').mockRejectedValue(new Error('offline'));
+  mockMapsConfig = { tilesApiKey: 'test-key', androidCertSha1: 'AB:CD:EF' };
+  const request = { tile: { z: 2, x: 1, y: 1 }, signal: new AbortController().signal };
+
+  await expect(createNativeMapPlatform().tileSource?.fetchTile(request)).rejects.toThrow('offline');
+
+  const [url, init] = fetchMock.mock.calls[0] ?? [];
+  expect(url).toBe('https://tile.googleapis.com/v1/createSession?key=test-key');
+  expect(init?.headers).toMatchObject(
+    Platform.OS === 'android'
+      ? { 'X-Android-Package': 'app.roadcue', 'X-Android-Cert': 'ABCDEF' }
+      : { 'X-Ios-Bundle-Identifier': 'app.roadcue' },
+  );
+});
