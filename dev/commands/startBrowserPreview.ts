@@ -1,6 +1,6 @@
-import { spawnSync } from 'node:child_process';
 import { copyFileSync, mkdirSync } from 'node:fs';
 import path from 'node:path';
+import { serveDevEntry } from './serveDevEntry';
 
 const ENTRY_DIRECTORY = 'dev/browser';
 const WASM_FILES = ['canvaskit-wasm/bin/full/canvaskit.wasm', 'sql.js/dist/sql-wasm.wasm'];
@@ -11,14 +11,4 @@ for (const wasmFile of WASM_FILES) {
   copyFileSync(require.resolve(wasmFile), path.join(publicDirectory, path.basename(wasmFile)));
 }
 
-const expoArguments = ['start', ENTRY_DIRECTORY, '--web', ...process.argv.slice(2)];
-const { status } = spawnSync(
-  process.execPath,
-  [require.resolve('expo/bin/cli'), ...expoArguments],
-  {
-    stdio: 'inherit',
-    // Lazy chunks cannot resolve modules above the entry's directory. The preview needs no network.
-    env: { ...process.env, EXPO_NO_METRO_LAZY: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
-  },
-);
-process.exitCode = status ?? 1;
+serveDevEntry(ENTRY_DIRECTORY, '--web');
