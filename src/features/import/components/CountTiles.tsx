@@ -57,7 +57,8 @@ const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
     flexBasis: '40%',
-    paddingHorizontal: 14,
+    paddingLeft: 12,
+    paddingRight: 6,
     paddingVertical: 10,
     borderRadius: RADII.control,
   },

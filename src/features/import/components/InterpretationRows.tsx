@@ -89,5 +89,5 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     marginRight: -8,
   },
-  countries: { flexGrow: 1, flexShrink: 1, flexBasis: 180 },
+  countries: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
 });

@@ -5,7 +5,7 @@ import { CategorySheet } from '../../../components/CategorySheet';
 import { useServices } from '../../../components/hooks/useServices';
 import { PillSelector } from '../../../components/PillSelector';
 import { Row } from '../../../components/Row';
-import { formatInteger } from '../../../domain/text/format';
+import { formatCount } from '../../../domain/text/format';
 import type { ImportPreview } from '../../../services/import/importState';
 import { useColors } from '../../../theme/theme';
 import { useImportState } from '../hooks/useImportState';
@@ -45,9 +45,8 @@ export function TargetRows({ preview }: { readonly preview: ImportPreview }): Re
         <Row
           icon="shape"
           iconColor={colors.violet}
-          title="Categories"
+          title={formatCount(result.library.categories.length, 'category', 'categories')}
           subtitle="Restored with their alert settings"
-          value={formatInteger(result.library.categories.length)}
         />
       )}
       <PillSelector

@@ -13,10 +13,10 @@ import { useImportState } from '../hooks/useImportState';
 export function ImportScreen(): ReactElement {
   const { importer } = useServices();
   useEffect(() => importer.close, [importer]);
-  const hasSummary = useImportState((state) => state.summary !== undefined);
-  // The key resets the scroll position, so that the summary starts at its top.
+  const stepKey = useImportState(({ file, summary }) => (summary ? '' : file?.name));
+  // The key resets the scroll position, so that a new file and the summary start at the top.
   return (
-    <StackScreen key={String(hasSummary)} title="Import" footer={<ImportFooter />}>
+    <StackScreen key={stepKey} title="Import" footer={<ImportFooter />}>
       <ImportContent />
     </StackScreen>
   );
