@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { Dialog, Portal } from 'react-native-paper';
 import { RADII } from '../theme/metrics';
 import { ActionButton } from './ActionButton';
 import { AppText } from './AppText';
+import { Card } from './Card';
+import { ModalOverlay } from './ModalOverlay';
 
 interface ConfirmDialogProps {
   readonly title: string;
@@ -19,8 +20,8 @@ interface ConfirmDialogProps {
 export function ConfirmDialog(props: ConfirmDialogProps): ReactElement {
   const { title, message, confirmLabel, cancelLabel = 'Cancel', onConfirm, onClose } = props;
   return (
-    <Portal>
-      <Dialog visible onDismiss={onClose} testID="confirm-dialog" style={styles.dialog}>
+    <ModalOverlay placement="center" onClose={onClose}>
+      <Card role="alertdialog" testID="confirm-dialog" style={styles.dialog}>
         <ScrollView contentContainerStyle={styles.content}>
           <AppText variant="sectionTitle" role="heading">
             {title}
@@ -44,14 +45,14 @@ export function ConfirmDialog(props: ConfirmDialogProps): ReactElement {
             />
           </View>
         </ScrollView>
-      </Dialog>
-    </Portal>
+      </Card>
+    </ModalOverlay>
   );
 }
 
 const styles = StyleSheet.create({
-  dialog: { borderRadius: RADII.sheet, maxHeight: '85%' },
-  content: { gap: 8, paddingHorizontal: 20, paddingBottom: 20 },
+  dialog: { borderRadius: RADII.sheet, maxHeight: '85%', marginHorizontal: 24, padding: 0 },
+  content: { gap: 8, padding: 20 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: 8, marginTop: 12 },
   action: { flexGrow: 1, flexShrink: 1 },
 });

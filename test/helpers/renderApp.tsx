@@ -15,14 +15,20 @@ export async function renderApp(options: RenderOptions = {}): Promise<TestContex
   if (!options.isFirstRun) context.services.settings.setState({ hasCompletedOnboarding: true });
   options.prepare?.(context);
   await render(<App services={context.services} />);
-  await act(flushPromises);
+  await settleScreen();
   return context;
+}
+
+/** Waits for pending work, and then for the frame that a new FlashList schedules for its layout. */
+export async function settleScreen(): Promise<void> {
+  await act(flushPromises);
+  await act(flushPromises);
 }
 
 /** Presses the control with this accessible name, and waits for the work that it starts. */
 export async function pressControl(name: string | RegExp, role = 'button'): Promise<void> {
   await fireEvent.press(await screen.findByRole(role, { name }));
-  await act(flushPromises);
+  await settleScreen();
 }
 
 export async function openTab(name: 'Home' | 'Radar' | 'List' | 'Map' | 'Settings'): Promise<void> {

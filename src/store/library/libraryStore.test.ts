@@ -1,23 +1,10 @@
+import { createTestPoint } from '../../../test/helpers/createTestPoint';
 import { UNCATEGORISED } from '../../domain/model/category';
 import { createPointChangeSet, NO_CHANGES, type ChangeSet } from '../../domain/model/changeSet';
 import type { Point } from '../../domain/model/point';
 import { createLibraryStore, type LibraryStore } from './libraryStore';
 
 const CAMERAS = { ...UNCATEGORISED, id: 'cameras', name: 'Cameras' };
-
-function createPoint(sequence: number, fields: Partial<Point> = {}): Point {
-  const identity = { id: `point-${sequence}`, sequence, createdAt: 0, updatedAt: 0 };
-  return {
-    ...identity,
-    lat: 52,
-    lon: 4,
-    name: 'Camera',
-    categoryId: UNCATEGORISED.id,
-    enabled: true,
-    source: 'txt',
-    ...fields,
-  };
-}
 
 function createLibrary(points: readonly Point[] = [], pointLimit = 100): LibraryStore {
   const library = createLibraryStore(() => pointLimit);
@@ -32,7 +19,11 @@ const createDeletion = (...before: Point[]): ChangeSet =>
 const createUpdate = (point: Point, fields: Partial<Point>): ChangeSet =>
   createPointChangeSet('edit', { before: [point], after: [{ ...point, ...fields }] });
 
-const [first, second, third] = [createPoint(0), createPoint(1), createPoint(5000)];
+const [first, second, third] = [
+  createTestPoint({}, 0),
+  createTestPoint({}, 1),
+  createTestPoint({}, 5000),
+];
 
 test('undoing a delete restores the insertion order', () => {
   const library = createLibrary([first, second, third]);
@@ -97,7 +88,7 @@ test('a change is refused while the library is loading', () => {
 });
 
 describe('a conflict', () => {
-  const inCameras = createPoint(2, { categoryId: CAMERAS.id });
+  const inCameras = createTestPoint({ categoryId: CAMERAS.id }, 2);
   const deleteCategory = (category = CAMERAS): ChangeSet => ({
     label: 'delete',
     points: NO_CHANGES,
@@ -106,9 +97,9 @@ describe('a conflict', () => {
 
   test.each([
     ['an outdated record', createDeletion({ ...first })],
-    ['a taken id', createAddition(createPoint(9, { id: first.id }))],
-    ['a taken sequence', createAddition(createPoint(first.sequence, { id: 'other' }))],
-    ['an unknown category', createAddition(createPoint(9, { categoryId: 'unknown' }))],
+    ['a taken id', createAddition(createTestPoint({ id: first.id }, 9))],
+    ['a taken sequence', createAddition(createTestPoint({ id: 'other' }, first.sequence))],
+    ['an unknown category', createAddition(createTestPoint({ categoryId: 'unknown' }, 9))],
     ['deleting a category that has points', deleteCategory()],
     ['deleting Uncategorised', deleteCategory(UNCATEGORISED)],
   ])('is reported, and changes nothing, for %s', (_, changeSet) => {

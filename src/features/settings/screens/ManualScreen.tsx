@@ -13,8 +13,7 @@ import { useColors } from '../../../theme/theme';
 
 export function ManualScreen(): ReactElement {
   const viewer = useLazyValue(useServices().adapters.loadPdfView);
-  if (viewer.status === 'loaded')
-    return <ManualPages PdfView={viewer.value} onRetry={viewer.retry} />;
+  if (viewer.status === 'loaded') return <ManualPages PdfView={viewer.value} />;
   return (
     <StackScreen title="Manual">
       {viewer.status === 'loading' ? <LoadingCover /> : <ManualError onRetry={viewer.retry} />}
@@ -24,17 +23,16 @@ export function ManualScreen(): ReactElement {
 
 interface ManualPagesProps {
   readonly PdfView: ComponentType<PdfViewProps>;
-  readonly onRetry: () => void;
 }
 
-function ManualPages({ PdfView, onRetry }: ManualPagesProps): ReactElement {
+function ManualPages({ PdfView }: ManualPagesProps): ReactElement {
   const [pageCount, setPageCount] = useState<number>();
   const [pageNumber, setPageNumber] = useState(1);
   const [hasFailed, setHasFailed] = useState(false);
   if (hasFailed)
     return (
       <StackScreen title="Manual">
-        <ManualError onRetry={onRetry} />
+        <ManualError onRetry={() => setHasFailed(false)} />
       </StackScreen>
     );
 
