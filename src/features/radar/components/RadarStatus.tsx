@@ -7,8 +7,9 @@ import { Card } from '../../../components/Card';
 import { useDrive, useLibrary, useSetting } from '../../../components/hooks/useServices';
 import type { IconName } from '../../../components/Icon';
 import { IconTile } from '../../../components/IconTile';
+import { reachesSpeed } from '../../../domain/alerts/speedRules';
 import { formatCount } from '../../../domain/text/format';
-import { formatSpeed, KMH_PER_MPS } from '../../../domain/text/units';
+import { formatSpeed } from '../../../domain/text/units';
 import type { Tone } from '../../../theme/colors';
 import { useColors } from '../../../theme/theme';
 import { useIsCompact } from '../hooks/useIsCompact';
@@ -64,7 +65,7 @@ function useStatus(): Status {
   const pointCount = useLibrary((state) => state.pointCount);
   const gpsStatus = useDrive((state) => state.gpsStatus);
   const isMuted = useDrive((state) => state.isMuted);
-  const isTooSlow = useDrive(({ fix }) => (fix?.speedMps ?? 0) * KMH_PER_MPS < minSpeedKmh);
+  const isTooSlow = useDrive(({ fix }) => !fix || !reachesSpeed(fix, minSpeedKmh));
 
   if (gpsStatus === 'lost') {
     return {
