@@ -4,6 +4,7 @@ import { sortStrings } from './sortStrings';
 
 const NUMBER_PATTERN = /\d+/g;
 const NUMBER_WIDTH = 10;
+const GROUPING_BATCH_SIZE = 500;
 
 /** Ignores case and accents, and compares numbers by value: A2 comes before A13. */
 export function getNameSortKey(name: string): string {
@@ -25,9 +26,13 @@ export function* sortByName<TItem extends { readonly name: string }>(
     return group;
   }
 
-  const groupItems = forEachBatch(items, (batch) => {
-    for (const item of batch) (groupsByName.get(item.name) ?? addGroup(item.name)).push(item);
-  });
+  const groupItems = forEachBatch(
+    items,
+    (batch) => {
+      for (const item of batch) (groupsByName.get(item.name) ?? addGroup(item.name)).push(item);
+    },
+    GROUPING_BATCH_SIZE,
+  );
   yield* scaleProgress(groupItems, 0, 0.5);
   const sortedKeys = yield* scaleProgress(sortStrings(Array.from(groupsByKey.keys())), 0.5, 0.9);
 

@@ -23,7 +23,7 @@ interface PointRowsProps {
 
 export function PointRows(props: PointRowsProps): ReactElement {
   const { content, selection, isVisible, bottomInset } = props;
-  const { points, query, sortOrder, origin } = content;
+  const { points, query } = content;
   const { ids: selectedIds, togglePoint } = selection;
   const navigation = useNavigation();
   const isCompact = useIsCompact();
@@ -33,7 +33,7 @@ export function PointRows(props: PointRowsProps): ReactElement {
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [query, sortOrder, origin]);
+  }, [query]);
 
   const openPoint = useCallback(
     ({ id }: Point) => navigation.navigate('PointDetail', { pointId: id }),

@@ -7,7 +7,7 @@ import { MissingFixError, type QueryError } from '../../../domain/query/QueryErr
 import { useColors } from '../../../theme/theme';
 
 /** How many characters the excerpt shows before the fault, so that the fault fits on its line. */
-const CONTEXT_LENGTH = 16;
+const CONTEXT_LENGTH = 20;
 /** Marks the gap where something is missing. */
 const GAP_MARKER = '\u00a0?\u00a0';
 const MAX_FONT_SCALE = 1.4;

@@ -80,7 +80,7 @@ export function SelectionActions(props: SelectionActionsProps): ReactElement {
       {sheetName === 'delete' && (
         <ConfirmDialog
           title={`Delete ${countText}?`}
-          message="You can undo this until you close Roadcue."
+          message="You can undo this afterwards."
           confirmLabel={`Delete ${countText}`}
           onConfirm={() => void runEdit(`Deleting ${countText}…`, () => pointEditor.delete(points))}
           onClose={closeSheet}

@@ -9,6 +9,7 @@ import { SnackbarAnchor } from '../../../components/SnackbarAnchor';
 import type { Point } from '../../../domain/model/point';
 import { PAGE_PADDING, TAB_BAR } from '../../../theme/metrics';
 import { ACTION_BAR_HEIGHT } from '../components/ActionBar';
+import { BottomFade } from '../components/BottomFade';
 import { ListHeader } from '../components/ListHeader';
 import { ListProgress } from '../components/ListProgress';
 import { NoPointsState } from '../components/NoPointsState';
@@ -58,6 +59,9 @@ export function PointListScreen(): ReactElement {
           <ListProgress pointList={pointList} />
           {content ? (
             <PointRows
+              // FlashList moves recycled rows only visually. A new order mounts a new list, so
+              // that a screen reader follows that order too.
+              key={[sortOrder, origin?.lat, origin?.lon].join()}
               content={content}
               selection={selection}
               isVisible={isVisible}
@@ -70,6 +74,7 @@ export function PointListScreen(): ReactElement {
           )}
         </>
       )}
+      {points.length > 0 && <BottomFade height={controlsInset} />}
       <View style={[styles.controls, { bottom: tabBarInset }]}>
         {canUpdateOrigin && <UpdateOriginButton origin={origin} />}
         {isSelecting && (
