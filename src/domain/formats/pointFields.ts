@@ -24,7 +24,9 @@ const ANY_DIRECTION: Direction = { isBidirectional: false };
 const SPEED_WITH_UNIT = /^([\d.,]+)\s*(\D+)$/;
 /** Garmin's convention. Posted limits are multiples of 5, unlike most "Main St@42 Ave" numbers. */
 const LIMIT_IN_NAME = /@(\d{1,2}[05](?: ?(?:mph|km\/?h|kph))?)(?=$|[\s)\]])/i;
-const LINE_BREAKS = /[\r\n]+/g;
+/** Line breaks and the other control characters, except the tab. */
+const CONTROL_CHARACTER = /[^\t -\uffff]/;
+const CONTROL_CHARACTER_RUNS = new RegExp(`${CONTROL_CHARACTER.source}+`, 'g');
 const TRAILING_HIGH_SURROGATE = /[\ud800-\udbff]$/;
 
 /** Returns the unit that a column name or a value's suffix states. */
@@ -68,8 +70,7 @@ export function parseDirection(text: string, directionType: string): Direction |
 }
 
 export function normalizeName(text: string): string {
-  const name = text.trim();
-  return name.includes('\n') || name.includes('\r') ? name.replace(LINE_BREAKS, ' ') : name;
+  return (CONTROL_CHARACTER.test(text) ? text.replace(CONTROL_CHARACTER_RUNS, ' ') : text).trim();
 }
 
 /** Cuts at `MAX_NAME_LENGTH` without splitting a surrogate pair. */

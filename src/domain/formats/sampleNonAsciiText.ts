@@ -2,9 +2,9 @@ import type { Job } from '../jobs/job';
 
 const CHUNK_SIZE_BYTES = 64 * 1024;
 /** chardet cannot pause, and its time on Hermes grows with the sample. */
-const SAMPLE_SIZE_BYTES = 1024;
+const SAMPLE_SIZE_BYTES = 2048;
 /** Even, so that UTF-16 code units stay aligned. */
-const CONTEXT_SIZE_BYTES = 16;
+const CONTEXT_SIZE_BYTES = 32;
 /** With fewer multi-byte characters than this, chardet can rank Latin-1 above valid UTF-8. */
 const MIN_CHARACTER_COUNT = 4;
 

@@ -1,5 +1,5 @@
 import type { Job } from '../../jobs/job';
-import { hasDecimalPair, hasNumberPair } from './cells';
+import { hasDecimalPair, hasNumberPair, isBlankRow, isCommentRow } from './cells';
 import { DELIMITERS, splitRows, type Delimiter, type Row } from './splitRows';
 
 const SAMPLE_ROW_COUNT = 100;
@@ -23,7 +23,7 @@ export function* detectDelimiter(text: string): Job<DelimitedSample> {
 
   for (const delimiter of DELIMITERS) {
     if (isDeclared && delimiter !== declaredDelimiter) continue;
-    const rows = splitRows(text, 0, delimiter).rows.slice(0, SAMPLE_ROW_COUNT);
+    const rows = selectSampleRows(splitRows(text, 0, delimiter).rows);
     const score = rows.reduce((sum, row) => sum + scoreRow(row), 0);
     if (score > bestScore) {
       bestSample = { delimiter, isDeclared, rows };
@@ -34,9 +34,15 @@ export function* detectDelimiter(text: string): Job<DelimitedSample> {
   return bestSample;
 }
 
+/** A licence in comments may precede the table, and does not count towards the sample. */
+function selectSampleRows(rows: readonly Row[]): readonly Row[] {
+  const firstIndex = rows.findIndex((row) => !isCommentRow(row) && !isBlankRow(row));
+  return rows.slice(0, firstIndex + SAMPLE_ROW_COUNT);
+}
+
 /** One row of a stronger kind outweighs a whole sample of the weaker kind. */
 function scoreRow(row: Row): number {
+  if (row.length < 2 || isCommentRow(row)) return 0;
   if (hasDecimalPair(row)) return (SAMPLE_ROW_COUNT + 1) ** 2;
-  if (hasNumberPair(row)) return SAMPLE_ROW_COUNT + 1;
-  return row.length >= 2 ? 1 : 0;
+  return hasNumberPair(row) ? SAMPLE_ROW_COUNT + 1 : 1;
 }

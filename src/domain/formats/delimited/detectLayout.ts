@@ -1,3 +1,4 @@
+import { normalizeFieldName } from '../fieldNames';
 import type { ColumnMapping, TableLayout } from '../types';
 import {
   getCell,
@@ -17,6 +18,8 @@ import {
 } from './detectColumns';
 import type { DelimitedSample } from './detectDelimiter';
 import type { Row } from './splitRows';
+
+const MAX_COMMENTED_NAME_WORD_COUNT = 2;
 
 export interface DetectedLayout {
   readonly table: TableLayout;
@@ -66,15 +69,30 @@ export function detectLayout(
 function findHeaderRowIndex(rows: readonly Row[]): number {
   const firstDataRow = rows.find(hasDecimalPair) ?? rows.find(hasNumberPair);
   const leadingRows = firstDataRow ? rows.slice(0, rows.indexOf(firstDataRow)) : rows;
-  const namingRows = leadingRows.filter((row) => findHeaderCoordinates(row) !== undefined);
+  const namingRows = leadingRows.filter(namesCoordinates);
   const fittingRows = namingRows.filter((row) => hasNumericCoordinates(row, rows));
 
   const header =
-    fittingRows.find((row) => !isCommentRow(row)) ??
-    fittingRows[0] ??
-    namingRows.find((row) => !isCommentRow(row)) ??
-    leadingRows.find((row) => firstDataRow && isTextAboveEveryCell(row, firstDataRow));
+    findWidestRow(fittingRows.filter((row) => !isCommentRow(row))) ??
+    findWidestRow(fittingRows) ??
+    (firstDataRow
+      ? leadingRows.find((row) => isTextAboveEveryCell(row, firstDataRow))
+      : findWidestRow(namingRows));
   return header ? rows.indexOf(header) : -1;
+}
+
+/** "# Columns: lat, lon" is a header, and "# Sorted by latitude, then longitude" is not. */
+function namesCoordinates(row: Row): boolean {
+  const columns = findHeaderCoordinates(row);
+  const isShort = (index: number): boolean =>
+    normalizeFieldName(getCell(row, index)).split(' ').length <= MAX_COMMENTED_NAME_WORD_COUNT;
+  return columns !== undefined && (!isCommentRow(row) || [columns.lon, columns.lat].every(isShort));
+}
+
+/** Returns the first of the rows with the most filled cells. */
+function findWidestRow(rows: readonly Row[]): Row | undefined {
+  const widths = rows.map((row) => row.filter((cell) => cell.trim() !== '').length);
+  return rows[widths.indexOf(Math.max(...widths))];
 }
 
 function hasNumericCoordinates(header: Row, rows: readonly Row[]): boolean {

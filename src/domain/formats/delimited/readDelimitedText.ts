@@ -1,7 +1,7 @@
 import type { Job } from '../../jobs/job';
 import type { PointCollector } from '../PointCollector';
 import type { ColumnMapping, ReaderResult } from '../types';
-import { createRowReader, type RowReader } from './createRowReader';
+import { createRowReader } from './createRowReader';
 import { detectDelimiter, type DelimitedSample } from './detectDelimiter';
 import { detectLayout } from './detectLayout';
 import { splitRows } from './splitRows';
@@ -20,11 +20,9 @@ export function* readDelimitedText(
   { source, columns }: DelimitedOptions,
 ): Job<ReaderResult> {
   const sample = yield* detectDelimiter(text);
-  const { table, headerRowIndex, ambiguity } = detectLayout(sample, columns);
-  const readRow: RowReader =
-    ambiguity === undefined
-      ? createRowReader(table, collector, source)
-      : (_row, rowNumber) => collector.skipRow(rowNumber, 'coordinate columns unclear');
+  const layout = detectLayout(sample, columns);
+  const { table, headerRowIndex, ambiguity } = layout;
+  const readRow = createRowReader(layout, collector, source);
   const declarationRowIndex = sample.isDeclared ? 0 : -1;
   let rowIndex = 0;
   const readChunk = (startIndex: number): number => {

@@ -11,10 +11,9 @@ export interface RowChunk {
   readonly endIndex: number;
 }
 
-const CHUNK_LENGTH = 32_768;
+const CHUNK_LENGTH = 16_384;
 /** CR CR LF, which some camera lists use, is one line break. */
 const LINE_BREAK = /\r\r?\n|\r|\n/g;
-const CARRIAGE_RETURN_BREAK = /\r\r?\n|\r/g;
 
 /** Splits the next `CHUNK_LENGTH` characters or so, ending with a whole row, into cells. */
 export function splitRows(text: string, startIndex: number, delimiter: Delimiter): RowChunk {
@@ -40,7 +39,8 @@ function parseLines(lines: string, delimiter: Delimiter): Papa.ParseResult<strin
 
 function sliceLines(text: string, startIndex: number, endIndex: number): string {
   const lines = text.slice(startIndex, endIndex);
-  return lines.includes('\r') ? lines.replace(CARRIAGE_RETURN_BREAK, '\n') : lines;
+  // `split` and `join` are several times faster on Hermes than `replace`, which only CR needs.
+  return lines.includes('\r') ? lines.split('\r\n').join('\n').replace(/\r\n?/g, '\n') : lines;
 }
 
 /** Returns the index after the first line break at or after `fromIndex`. */

@@ -1,7 +1,7 @@
 import { UserFacingError } from '../../model/UserFacingError';
 import { MAX_XML_DEPTH } from '../limits';
 
-const CHUNK_LENGTH = 12_000;
+const CHUNK_LENGTH = 8192;
 const SLASH = 0x2f;
 const EXCLAMATION_MARK = 0x21;
 const QUESTION_MARK = 0x3f;
@@ -13,10 +13,13 @@ const OPAQUE_SECTIONS = [
   ['<?', '?>'],
 ] as const;
 
+/** Local element names. What is not selected never reaches the parser, which is the slow part. */
 export interface XmlSelection {
-  /** Local name of the elements to cut out. */
+  /** The elements to cut out. */
   readonly itemName: string;
-  /** Local names of elements inside an item that are left out, because they can be very long. */
+  /** The children of an item to keep. */
+  readonly childNames: readonly string[];
+  /** Descendants of those children to leave out, because they can be very long. */
   readonly omittedNames: readonly string[];
 }
 
@@ -32,7 +35,7 @@ export class XmlSplitter {
 
   private readonly openTags: string[] = [];
   private fragment = '';
-  /** The part of the current item that precedes `copyIndex`. */
+  /** What is kept of the open item, up to `copyIndex`. */
   private itemText = '';
   private copyIndex = 0;
   /** Depth of the open item and of the open omitted element, or 0. */
@@ -77,19 +80,24 @@ export class XmlSplitter {
         `This file nests its elements deeper than the limit of ${MAX_XML_DEPTH} levels.`,
       );
     }
-    const localName = getLocalName(tagName);
+    if (this.omittedDepth === 0) this.openElement(getLocalName(tagName), depth, tagIndex);
+    if (this.text.charCodeAt(this.index - 2) === SLASH) this.closeElement(this.index);
+  }
+
+  private openElement(localName: string, depth: number, tagIndex: number): void {
+    const { itemName, childNames, omittedNames } = this.selection;
     if (this.itemDepth === 0) {
       this.outerNames.add(localName);
-      if (localName === this.selection.itemName) {
-        this.itemDepth = depth;
-        this.itemText = '';
-        this.copyIndex = tagIndex;
-      }
-    } else if (this.omittedDepth === 0 && this.selection.omittedNames.includes(localName)) {
+      if (localName !== itemName) return;
+      this.itemDepth = depth;
+      this.itemText = this.text.slice(tagIndex, this.index);
+    } else if (depth === this.itemDepth + 1) {
+      if (childNames.includes(localName)) this.copyIndex = tagIndex;
+      else this.omittedDepth = depth;
+    } else if (omittedNames.includes(localName)) {
       this.omittedDepth = depth;
       this.itemText += this.text.slice(this.copyIndex, tagIndex);
     }
-    if (this.text.charCodeAt(this.index - 2) === SLASH) this.closeElement();
   }
 
   private readEndTag(tagIndex: number): void {
@@ -100,10 +108,10 @@ export class XmlSplitter {
       const cause = openTag ? `<${openTag}> is not closed` : 'an end tag has no start tag';
       throw this.createSyntaxError(tagIndex, cause);
     }
-    this.closeElement();
+    this.closeElement(tagIndex);
   }
 
-  private closeElement(): void {
+  private closeElement(endTagIndex: number): void {
     const depth = this.openTags.length;
     this.openTags.pop();
     if (depth === this.omittedDepth) {
@@ -111,7 +119,9 @@ export class XmlSplitter {
       this.copyIndex = this.index;
     } else if (depth === this.itemDepth) {
       this.itemDepth = 0;
-      this.fragment += this.itemText + this.text.slice(this.copyIndex, this.index);
+      this.fragment += this.itemText + this.text.slice(endTagIndex, this.index);
+    } else if (this.itemDepth > 0 && depth === this.itemDepth + 1) {
+      this.itemText += this.text.slice(this.copyIndex, this.index);
     }
   }
 
@@ -145,7 +155,7 @@ export class XmlSplitter {
   }
 }
 
-export function getLocalName(tagName: string): string {
+function getLocalName(tagName: string): string {
   const colonIndex = tagName.indexOf(':');
   return colonIndex === -1 ? tagName : tagName.slice(colonIndex + 1);
 }

@@ -3,7 +3,7 @@ import type { PointCollector, PointEntry } from '../PointCollector';
 import type { ReaderResult } from '../types';
 import { getChildText, readXmlItems, type XmlElement } from './xmlElements';
 
-const WAYPOINTS = { itemName: 'wpt', omittedNames: ['extensions', 'link', 'ele', 'time', 'sym'] };
+const WAYPOINTS = { itemName: 'wpt', childNames: ['name', 'desc', 'cmt'], omittedNames: [] };
 
 export function* readGpx(text: string, collector: PointCollector): Job<ReaderResult> {
   let row = 0;

@@ -7,7 +7,8 @@ import { findChildren, getChildText, readXmlItems, type XmlElement } from './xml
 
 const PLACEMARKS = {
   itemName: 'Placemark',
-  omittedNames: ['LineString', 'LinearRing', 'Polygon', 'Track', 'Style', 'styleUrl', 'LookAt'],
+  childNames: ['name', 'description', 'Point', 'MultiGeometry', 'ExtendedData'],
+  omittedNames: ['LineString', 'LinearRing', 'Polygon', 'Track'],
 };
 
 type Position = Pick<PointEntry, 'lon' | 'lat'>;

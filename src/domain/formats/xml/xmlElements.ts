@@ -24,6 +24,7 @@ const parser = new XMLParser({
   parseTagValue: false,
   trimValues: false,
   // Also enables numeric character references such as `&#252;`.
+  // eslint-disable-next-line @typescript-eslint/no-deprecated -- `entityDecoder` needs a further package.
   htmlEntities: true,
   jPath: false,
 });
@@ -58,7 +59,8 @@ function parseFragment(fragment: string, itemName: string): XmlElement[] {
 }
 
 function getTagName(node: XmlNode): string {
-  return Object.keys(node).find((key) => key !== ATTRIBUTES_KEY) ?? TEXT_KEY;
+  for (const key in node) if (key !== ATTRIBUTES_KEY) return key;
+  return TEXT_KEY;
 }
 
 function createElement(node: XmlNode, tagName: string, prefix: string): XmlElement {
@@ -78,8 +80,12 @@ export function findChildren(parent: XmlElement, localName: string): XmlElement[
 
 /** Returns the trimmed text of the first such child, or the empty string. */
 export function getChildText(parent: XmlElement, localName: string): string {
-  const child = findChildren(parent, localName)[0];
-  return child ? getText(child) : '';
+  const tagName = parent.prefix + localName;
+  for (const node of parent.children) {
+    const children = node[tagName];
+    if (children !== undefined) return joinText(children as XmlNode[]).trim();
+  }
+  return '';
 }
 
 /** Includes the text of nested elements, which unescaped HTML in a description produces. */
