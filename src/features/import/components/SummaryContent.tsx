@@ -6,6 +6,7 @@ import { useLibrary, useServices, useSetting } from '../../../components/hooks/u
 import { Notice } from '../../../components/Notice';
 import { Row } from '../../../components/Row';
 import { Section } from '../../../components/Section';
+import { POINT_LIMIT_BY_TIER } from '../../../domain/model/tier';
 import { formatCount } from '../../../domain/text/format';
 import type { ImportSummary } from '../../../services/import/importState';
 import { useColors } from '../../../theme/theme';
@@ -64,7 +65,7 @@ function TierNotice({ overLimitCount }: { readonly overLimitCount: number }): Re
     ? [{ label: 'Upgrade', onPress: () => navigation.navigate('Upgrade') }]
     : [];
   const storageMessage = isFree
-    ? 'The free version keeps points only until Roadcue closes.'
+    ? `The free version holds ${POINT_LIMIT_BY_TIER.free} points, and only until Roadcue closes.`
     : undefined;
   if (overLimitCount > 0) {
     const title = `${formatCount(overLimitCount, 'point')} did not fit`;
