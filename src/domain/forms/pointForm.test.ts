@@ -1,5 +1,4 @@
 import { createTestPoint } from '../../../test/helpers/createTestPoint';
-import type { Point } from '../model/point';
 import type { Units } from '../model/settings';
 import {
   createPointFormValues,
@@ -19,7 +18,7 @@ const CAMERA = createTestPoint({
 function editPoint(
   edits: Partial<PointFormValues>,
   units: Units = 'metric',
-  point: Point = CAMERA,
+  point = CAMERA,
 ): PointFormResult {
   return parsePointForm({ ...createPointFormValues(point, units), ...edits }, point, units);
 }

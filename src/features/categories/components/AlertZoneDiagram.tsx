@@ -10,7 +10,7 @@ import {
 import { applyOpacity } from '../../../theme/colors';
 import { useColors } from '../../../theme/theme';
 
-const SIZE = 132;
+const SIZE = 126;
 const OUTER_RADIUS = SIZE / 2 - 1;
 const MIN_ZONE_RADIUS = 30;
 const DOT_RADIUS = 4.5;

@@ -34,12 +34,15 @@ export function CategoryCard({ category }: { readonly category: Category }): Rea
       >
         <IconTile icon={icon} color={color} />
         <View style={styles.texts}>
-          <AppText variant="rowTitle" numberOfLines={2}>
+          <AppText variant="rowTitle" numberOfLines={2} maxFontSizeMultiplier={1.8}>
             {name}
           </AppText>
-          <AppText variant="caption" color="secondaryText">
-            {pointsText} · {settingsText}
-          </AppText>
+          <View style={styles.details}>
+            <AppText variant="caption">{pointsText}</AppText>
+            <AppText variant="caption" color="secondaryText" style={styles.settings}>
+              {settingsText}
+            </AppText>
+          </View>
         </View>
       </Touchable>
       <View style={[styles.divider, { backgroundColor: colors.border }]} />
@@ -60,6 +63,8 @@ const styles = StyleSheet.create({
   card: { flexDirection: 'row', marginBottom: 8, padding: 0, borderRadius: RADII.row },
   main: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 12, padding: 12 },
   texts: { flex: 1, gap: 2 },
+  details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
+  settings: { flexShrink: 1 },
   divider: { width: 1, marginVertical: 16 },
   toggle: { justifyContent: 'center', paddingHorizontal: 12 },
 });

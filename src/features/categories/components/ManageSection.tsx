@@ -42,7 +42,12 @@ export function ManageSection(props: ManageSectionProps): ReactElement {
     <>
       <Section label="Category" footnote={isPermanent ? UNCATEGORISED_FOOTNOTE : undefined}>
         {!isPermanent && (
-          <Row title="Rename" icon="pencil-outline" onPress={() => setOverlay('name')} />
+          <Row
+            title="Name"
+            value={category.name}
+            icon="pencil-outline"
+            onPress={() => setOverlay('name')}
+          />
         )}
         <Row
           title="Colour and icon"

@@ -60,7 +60,7 @@ export function SoundSection(props: SoundSectionProps): ReactElement {
       />
       <SwitchRow
         title="Spoken alerts"
-        subtitle="Says what is ahead, how far, and its limit"
+        subtitle="What, how far and the limit"
         icon="account-voice"
         iconColor={colors.violet}
         isOn={category.speak}
@@ -75,7 +75,7 @@ export function SoundSection(props: SoundSectionProps): ReactElement {
       />
       <SwitchRow
         title="Mute"
-        subtitle="No sound or speech; the alert still shows"
+        subtitle="No sound or speech"
         icon="volume-off"
         iconColor={colors.danger}
         isOn={category.mute}

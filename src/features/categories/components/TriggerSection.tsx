@@ -111,7 +111,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'center',
-    columnGap: 16,
+    columnGap: 14,
     rowGap: 8,
     marginTop: 14,
     marginBottom: 4,

@@ -59,6 +59,7 @@ export function CategoriesScreen(): ReactElement {
         <View style={styles.search}>
           <TextField
             label="Find a category"
+            placeholder="Type part of its name"
             value={searchText}
             onChangeText={setSearchText}
             autoCorrect={false}

@@ -80,7 +80,7 @@ export function PointForm({ point }: { readonly point: Point }): ReactElement {
       {leaveGuard.isConfirming && (
         <ConfirmDialog
           title="Discard your changes?"
-          message="You have changed this point and not saved it."
+          message="Your changes to this point are not saved yet."
           confirmLabel="Discard"
           cancelLabel="Keep editing"
           onConfirm={leaveGuard.confirmLeave}

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform } from 'react-native';
 import { useDrive, useSetting } from '../../../components/hooks/useServices';
 import { Row } from '../../../components/Row';
 import { Section } from '../../../components/Section';
@@ -32,10 +32,8 @@ export function PositionSection({ point }: { readonly point: Point }): ReactElem
 
   return (
     <Section label="Position" footnote="Paste a position copied from a map to fill both fields.">
-      <View style={styles.fields}>
-        <CoordinateField axis="lat" label="Latitude" />
-        <CoordinateField axis="lon" label="Longitude" />
-      </View>
+      <CoordinateField axis="lat" label="Latitude" />
+      <CoordinateField axis="lon" label="Longitude" />
       <Row
         title="Show on map"
         value={distanceText}
@@ -63,21 +61,14 @@ function CoordinateField({ axis, label }: CoordinateFieldProps): ReactElement {
   }
 
   return (
-    <View style={styles.field}>
-      <FormTextField
-        name={axis}
-        label={label}
-        keyboardType={SIGNED_KEYBOARD}
-        autoCorrect={false}
-        returnKeyType="done"
-        onChangeText={handleTextChange}
-        onBlur={() => splitCoordinatePair(form, axis)}
-      />
-    </View>
+    <FormTextField
+      name={axis}
+      label={label}
+      keyboardType={SIGNED_KEYBOARD}
+      autoCorrect={false}
+      returnKeyType="done"
+      onChangeText={handleTextChange}
+      onBlur={() => splitCoordinatePair(form, axis)}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  fields: { flexDirection: 'row', columnGap: 12 },
-  field: { flex: 1 },
-});

@@ -50,7 +50,7 @@ export function RegionSheet({ points, onSelect, onClose }: RegionSheetProps): Re
       )}
       {matches !== undefined && matches.length > 0 && (
         <AppText variant="caption" color="secondaryText">
-          Each region is a rectangle, so it can include points across the border.
+          Regions are rectangles, so they overlap at borders.
         </AppText>
       )}
     </View>
@@ -70,7 +70,7 @@ export function RegionSheet({ points, onSelect, onClose }: RegionSheetProps): Re
       <View style={styles.padded}>
         <TextField
           label="Country or region"
-          placeholder="France, Bavaria, Ontario…"
+          placeholder="France, Bavaria…"
           value={text}
           onChangeText={handleTextChange}
           autoCorrect={false}
