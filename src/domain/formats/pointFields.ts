@@ -23,7 +23,7 @@ const ANY_DIRECTION: Direction = { isBidirectional: false };
 
 const SPEED_WITH_UNIT = /^([\d.,]+)\s*(\D+)$/;
 /** Garmin's convention. Posted limits are multiples of 5, unlike most "Main St@42 Ave" numbers. */
-const LIMIT_IN_NAME = /@(\d{1,2}[05](?: ?(?:mph|km\/?h|kph))?)(?=$|[\s)\]])/i;
+const LIMIT_IN_NAME = /@(\d{1,2}[05])(?: ?(mph|km\/?h|kph))?(?=$|[\s)\]])/i;
 /** Line breaks and the other control characters, except the tab. */
 const CONTROL_CHARACTER = /[^\t -\uffff]/;
 const CONTROL_CHARACTER_RUNS = new RegExp(`${CONTROL_CHARACTER.source}+`, 'g');
@@ -48,8 +48,10 @@ export function parseSpeedLimit(text: string, columnUnits?: Units): SpeedLimit |
 }
 
 export function findSpeedLimitInName(name: string): SpeedLimit | undefined {
-  const limitText = name.includes('@') ? LIMIT_IN_NAME.exec(name)?.[1] : undefined;
-  return limitText === undefined ? undefined : parseSpeedLimit(limitText);
+  const match = name.includes('@') ? LIMIT_IN_NAME.exec(name) : null;
+  if (!match) return undefined;
+  const unitText = match[2];
+  return createSpeedLimit(Number(match[1]), unitText ? findSpeedUnits(unitText) : undefined);
 }
 
 function createSpeedLimit(speed: number, units: Units | undefined): SpeedLimit {

@@ -141,3 +141,7 @@ test('1,000,000 rows arrive in small batches, and progress never falls', () => {
   expect(Math.max(...batchSizes)).toBeLessThan(1000);
   expect(progressValues).toEqual([...progressValues].sort((first, second) => first - second));
 });
+
+test('text without line breaks is refused at the row limit', () => {
+  expect(() => readWholeFile('list.csv', '1,'.repeat(600_000))).toThrow(/1,000,000 characters/);
+});

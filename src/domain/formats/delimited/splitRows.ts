@@ -1,4 +1,7 @@
 import Papa from 'papaparse';
+import { UserFacingError } from '../../model/UserFacingError';
+import { formatInteger } from '../../text/format';
+import { MAX_ROW_LENGTH } from '../limits';
 
 export const DELIMITERS = ['|', ';', '\t', ','] as const;
 export type Delimiter = (typeof DELIMITERS)[number];
@@ -38,9 +41,16 @@ function parseLines(lines: string, delimiter: Delimiter): Papa.ParseResult<strin
 }
 
 function sliceLines(text: string, startIndex: number, endIndex: number): string {
+  if (endIndex - startIndex > CHUNK_LENGTH + MAX_ROW_LENGTH) {
+    throw new UserFacingError(
+      `A row in this file is longer than the limit of ${formatInteger(MAX_ROW_LENGTH)} characters. Check the format.`,
+    );
+  }
   const lines = text.slice(startIndex, endIndex);
+  if (!lines.includes('\r')) return lines;
   // `split` and `join` are several times faster on Hermes than `replace`, which only CR needs.
-  return lines.includes('\r') ? lines.split('\r\n').join('\n').replace(/\r\n?/g, '\n') : lines;
+  const joinedLines = lines.split('\r\n').join('\n');
+  return joinedLines.includes('\r') ? joinedLines.replace(/\r\n?/g, '\n') : joinedLines;
 }
 
 /** Returns the index after the first line break at or after `fromIndex`. */
