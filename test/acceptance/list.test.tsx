@@ -1,8 +1,8 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { addCategory, addPoints } from '../../dev/sampleData/addPoints';
 import type { Coordinates } from '../../src/domain/geo/coordinates';
-import { openTab, pressControl, renderApp } from '../helpers/renderApp';
-import { flushPromises, type TestContext } from '../helpers/startServices';
+import { openTab, pressControl, renderApp, settleScreen } from '../helpers/renderApp';
+import type { TestContext } from '../helpers/startServices';
 
 const DELFT = { name: 'Delft', lat: 52, lon: 4.36, speedLimitKmh: 100 };
 const VIENNA = { name: 'Vienna', lat: 48.2, lon: 16.37 };
@@ -28,15 +28,13 @@ function getRowNames(): (string | undefined)[] {
 async function typeQuery(query: string): Promise<void> {
   for (let length = 1; length <= query.length; length++) {
     await fireEvent.changeText(screen.getByLabelText('Search points'), query.slice(0, length));
-    await act(flushPromises);
+    await settleScreen();
   }
 }
 
 async function publishFix({ services }: TestContext, { lat, lon }: Coordinates): Promise<void> {
-  await act(async () => {
-    services.drive.setState({ fix: { lat, lon, at: 0 } });
-    await flushPromises();
-  });
+  await act(() => services.drive.setState({ fix: { lat, lon, at: 0 } }));
+  await settleScreen();
 }
 
 async function selectRow(name: string): Promise<void> {

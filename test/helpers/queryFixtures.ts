@@ -2,6 +2,7 @@ import type { Coordinates } from '../../src/domain/geo/coordinates';
 import { completeJob } from '../../src/domain/jobs/job';
 import type { Point } from '../../src/domain/model/point';
 import { compileQuery } from '../../src/domain/query/compileQuery';
+import { createTestPoint } from './createTestPoint';
 
 export const QUERY_CATEGORIES = [
   { id: 'speed', name: 'Speed cameras' },
@@ -10,19 +11,9 @@ export const QUERY_CATEGORIES = [
 ] as const;
 
 export function buildQueryPoints(fieldsList: readonly Partial<Point>[]): Point[] {
-  return fieldsList.map((fields, sequence) => ({
-    id: `point-${sequence}`,
-    sequence,
-    lat: 52,
-    lon: 4,
-    name: 'Camera',
-    categoryId: 'speed',
-    enabled: true,
-    source: 'txt',
-    createdAt: 0,
-    updatedAt: 0,
-    ...fields,
-  }));
+  return fieldsList.map((fields, sequence) =>
+    createTestPoint({ categoryId: 'speed', ...fields }, sequence),
+  );
 }
 
 export function runQuery(query: string, points: readonly Point[], position?: Coordinates): Point[] {

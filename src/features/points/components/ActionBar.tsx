@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Icon, type IconName } from '../../../components/Icon';
 import { Touchable } from '../../../components/Touchable';
@@ -63,7 +62,7 @@ export function ActionBar({ actions, isDisabled, busyText }: ActionBarProps): Re
           aria-label={busyText}
           style={[styles.action, styles.inline]}
         >
-          <ActivityIndicator size={18} color={colors.onInverseSurface} aria-hidden />
+          <ActivityIndicator color={colors.onInverseSurface} aria-hidden />
           {renderText(busyText)}
         </View>
       )}

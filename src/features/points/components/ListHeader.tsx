@@ -5,22 +5,24 @@ import { PageHeader } from '../../../components/PageHeader';
 import { SquareButton } from '../../../components/SquareButton';
 import { POINT_LIMIT_BY_TIER } from '../../../domain/model/tier';
 import { formatInteger } from '../../../domain/text/format';
-import type { ListContent } from '../../../services/search/pointList';
 import { useIsCompact } from '../hooks/useIsCompact';
 import { useOpenSheet } from '../hooks/useOpenSheet';
 import { ListMenuSheet } from './ListMenuSheet';
 import { SortSheet } from './SortSheet';
 
 interface ListHeaderProps {
-  readonly content?: ListContent;
+  readonly rowCount: number;
+  /** True when the rows are the result of a search. */
+  readonly isFiltered: boolean;
   readonly onStartSelection: () => void;
 }
 
-export function ListHeader({ content, onStartSelection }: ListHeaderProps): ReactElement {
+export function ListHeader(props: ListHeaderProps): ReactElement {
+  const { rowCount, isFiltered, onStartSelection } = props;
   const isCompact = useIsCompact();
-  const countText = useCountText(content);
+  const countText = useCountText(isFiltered ? rowCount : undefined);
   const { sheetName, openSheet, closeSheet } = useOpenSheet<'sort' | 'menu'>();
-  const hasRows = content !== undefined && content.points.length > 0;
+  const hasRows = rowCount > 0;
   const subtitle = (
     <AppText variant="caption" color="secondaryText" aria-live="polite" maxFontSizeMultiplier={1.4}>
       {countText}
@@ -48,13 +50,13 @@ export function ListHeader({ content, onStartSelection }: ListHeaderProps): Reac
   );
 }
 
-function useCountText(content: ListContent | undefined): string {
+function useCountText(matchCount: number | undefined): string {
   const isLoading = useLibrary((state) => state.status === 'loading');
   const pointCount = useLibrary((state) => state.pointCount);
   const pointLimit = POINT_LIMIT_BY_TIER[useSetting('tier')];
   if (isLoading) return 'Loading your points…';
-  if (content?.query === undefined || pointCount === 0) {
+  if (matchCount === undefined || pointCount === 0) {
     return `${formatInteger(pointCount)}/${formatInteger(pointLimit)}`;
   }
-  return `${formatInteger(content.points.length)} of ${formatInteger(pointCount)} match`;
+  return `${formatInteger(matchCount)} of ${formatInteger(pointCount)} match`;
 }

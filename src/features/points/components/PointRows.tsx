@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
 import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useStore } from 'zustand';
 import type { Point } from '../../../domain/model/point';
-import type { ListContent } from '../../../services/search/pointList';
+import type { PointList } from '../../../services/search/pointList';
 import { useIsCompact } from '../hooks/useIsCompact';
 import type { Selection } from '../hooks/useSelection';
 import { NoMatchState } from './NoMatchState';
@@ -15,21 +16,21 @@ const INITIAL_ROW_LIMIT = 500;
 const FIXED_SCROLL_POSITION = { disabled: true };
 
 interface PointRowsProps {
-  readonly content: ListContent;
+  readonly pointList: PointList;
   readonly selection: Selection;
   readonly isVisible: boolean;
   readonly bottomInset: number;
 }
 
 export function PointRows(props: PointRowsProps): ReactElement {
-  const { content, selection, isVisible, bottomInset } = props;
-  const { points, query } = content;
+  const { pointList, selection, isVisible, bottomInset } = props;
+  const { points, query } = useStore(pointList, (state) => state.content) ?? {};
   const { ids: selectedIds, togglePoint } = selection;
   const navigation = useNavigation();
   const isCompact = useIsCompact();
   const listRef = useRef<FlashListRef<Point>>(null);
   const [rowLimit, setRowLimit] = useState(INITIAL_ROW_LIMIT);
-  const rows = useMemo(() => points.slice(0, rowLimit), [points, rowLimit]);
+  const rows = useMemo(() => points?.slice(0, rowLimit), [points, rowLimit]);
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
@@ -61,7 +62,7 @@ export function PointRows(props: PointRowsProps): ReactElement {
       renderItem={renderRow}
       keyExtractor={getPointId}
       onEndReached={() => {
-        if (rowLimit < points.length) setRowLimit(rowLimit * 2);
+        if (points && rowLimit < points.length) setRowLimit(rowLimit * 2);
       }}
       onEndReachedThreshold={4}
       maintainVisibleContentPosition={FIXED_SCROLL_POSITION}

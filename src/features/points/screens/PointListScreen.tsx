@@ -38,7 +38,8 @@ export function PointListScreen(): ReactElement {
   const tabBarInset = useTabBarInset();
 
   const isSelecting = selection.ids !== undefined && !isLibraryEmpty;
-  const hasResult = query !== undefined && points.length > 0;
+  const isFiltered = query !== undefined;
+  const hasResult = isFiltered && points.length > 0;
   const canUpdateOrigin =
     isVisible && !isSelecting && sortOrder === 'distance' && points.length > 1;
   const controlsInset = tabBarInset + (isSelecting || hasResult ? CONTROL_INSET : 0);
@@ -49,7 +50,11 @@ export function PointListScreen(): ReactElement {
       {isSelecting ? (
         <SelectionHeader selection={selection} rowCount={points.length} />
       ) : (
-        <ListHeader content={content} onStartSelection={selection.start} />
+        <ListHeader
+          rowCount={points.length}
+          isFiltered={isFiltered}
+          onStartSelection={selection.start}
+        />
       )}
       {isLibraryEmpty ? (
         <NoPointsState />
@@ -62,7 +67,7 @@ export function PointListScreen(): ReactElement {
               // FlashList moves recycled rows only visually. A new order mounts a new list, so
               // that a screen reader follows that order too.
               key={[sortOrder, origin?.lat, origin?.lon].join()}
-              content={content}
+              pointList={pointList}
               selection={selection}
               isVisible={isVisible}
               bottomInset={controlsInset + CONTROL_INSET}
@@ -78,11 +83,7 @@ export function PointListScreen(): ReactElement {
       <View style={[styles.controls, { bottom: tabBarInset }]}>
         {canUpdateOrigin && <UpdateOriginButton origin={origin} />}
         {isSelecting && (
-          <SelectionActions
-            selection={selection}
-            isFiltered={query !== undefined}
-            isDisabled={isUpdating}
-          />
+          <SelectionActions selection={selection} isFiltered={isFiltered} isDisabled={isUpdating} />
         )}
         {!isSelecting && hasResult && <ResultActions query={query} isDisabled={isUpdating} />}
       </View>
