@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
+import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import type { ColorName } from '../theme/colors';
 import { RADII } from '../theme/metrics';
 import { useColors } from '../theme/theme';
@@ -43,7 +42,7 @@ export function ActionButton(props: ActionButtonProps): ReactElement {
         style,
       ]}
     >
-      {isBusy && <ActivityIndicator size={18} color={colors[foreground]} aria-hidden />}
+      {isBusy && <ActivityIndicator color={colors[foreground]} aria-hidden />}
       {!isBusy && icon && <Icon name={icon} size={20} color={colors[foreground]} />}
       <AppText variant="button" color={foreground} style={styles.label}>
         {label}

@@ -1,6 +1,5 @@
 import { useState, type ComponentType, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import manualAssetId from '../../../../assets/manual.pdf';
 import { ActionButton } from '../../../components/ActionButton';
 import { AppText } from '../../../components/AppText';
@@ -57,9 +56,10 @@ function ManualPages({ PdfView }: ManualPagesProps): ReactElement {
 }
 
 function LoadingCover(): ReactElement {
+  const colors = useColors();
   return (
-    <View style={[StyleSheet.absoluteFill, styles.cover, { backgroundColor: useColors().page }]}>
-      <ActivityIndicator size="large" aria-label="Loading" />
+    <View style={[StyleSheet.absoluteFill, styles.cover, { backgroundColor: colors.page }]}>
+      <ActivityIndicator size="large" color={colors.accent} aria-label="Loading" />
       <AppText color="secondaryText">Opening the manual…</AppText>
     </View>
   );
