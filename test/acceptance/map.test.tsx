@@ -191,7 +191,7 @@ describe('with 100,000 points', () => {
     expect(mapLog.renderedMarkers).toEqual(['My position']);
   });
 
-  it('mounts no marker again for a single edit', async () => {
+  it('renders only the edited marker for a single edit', async () => {
     const { services } = await startOnGoogleMap([...cameras, { ...PARIS, name: 'Louvre' }]);
     await moveMap({ ...PARIS, zoom: 14 });
     const lastPoint = services.library.getPoints().slice(-1);
@@ -199,7 +199,7 @@ describe('with 100,000 points', () => {
     await act(() =>
       lastPoint.map((point) => services.pointEditor.update(point, { note: 'Moved' })),
     );
-    expect(mapLog.mountedMarkers).toEqual([]);
+    expect(mapLog.renderedMarkers).toEqual(['Louvre']);
   });
 });
 

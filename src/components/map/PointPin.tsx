@@ -2,12 +2,15 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Category } from '../../domain/model/category';
 import type { Point } from '../../domain/model/point';
+import { LIGHT_COLORS } from '../../theme/colors';
 import { SHADOWS } from '../../theme/metrics';
 import { useColors } from '../../theme/theme';
 import { useLibrary, useServices } from '../hooks/useServices';
 import { Icon } from '../Icon';
 import { createDiscStyle, MARKER_FRAME_STYLE } from './markerFrame';
 
+/** The same in both themes, like a category's colour. */
+const DISABLED_COLOR = LIGHT_COLORS.secondaryText;
 const PIN_SIZE = 34;
 const SELECTED_PIN_SIZE = 50;
 
@@ -30,7 +33,7 @@ export function PointPin({ point, category, isSelected }: PointPinProps): ReactE
   const isEnabled = point.enabled && category.enabled;
   const paint = {
     borderColor: colors.onColor,
-    backgroundColor: isEnabled ? category.color : colors.secondaryText,
+    backgroundColor: isEnabled ? category.color : DISABLED_COLOR,
   };
   return (
     <View collapsable={false} style={MARKER_FRAME_STYLE}>

@@ -4,13 +4,13 @@ import { applyOpacity } from '../../theme/colors';
 
 /**
  * Turns a daytime tile into a night one. It subtracts the luminance and keeps part of the hue, so
- * that land becomes slate, labels become light, and water and parks stay blue and green.
+ * that land becomes darker than a card, labels become light, and water and parks stay blue and green.
  */
 // prettier-ignore
 export const DARK_TILE_MATRIX = [
-   0.27, -0.70, -0.12, 0, 0.62,
-  -0.25, -0.18, -0.12, 0, 0.66,
-  -0.25, -0.70,  0.40, 0, 0.72,
+   0.19, -0.77, -0.12, 0, 0.725,
+  -0.30, -0.25, -0.15, 0, 0.76,
+  -0.30, -0.75,  0.35, 0, 0.83,
    0,     0,     0,    1, 0,
 ];
 

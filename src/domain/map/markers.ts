@@ -9,7 +9,7 @@ export const MAX_MARKER_COUNT = 300;
 const VIEWPORT_MARGIN = 64;
 /** A cell is a tile of two levels down: 45 to 90 pixels wide. */
 const CELL_LEVEL_OFFSET = 2;
-const MIN_BUBBLE_DISTANCE = 60;
+const MIN_BUBBLE_DISTANCE = 72;
 export const MIN_PIN_DISTANCE = 44;
 
 /** What a map surface draws. Both lists together hold at most `MAX_MARKER_COUNT` entries. */

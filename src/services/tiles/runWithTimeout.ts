@@ -1,7 +1,7 @@
 import type { Clock } from '../../platform/Clock';
 
 /** A tile, session or attribution request that takes longer counts as failed. */
-export const REQUEST_TIMEOUT_MS = 5000;
+const REQUEST_TIMEOUT_MS = 5000;
 
 /** Runs `request` with a signal that aborts after `REQUEST_TIMEOUT_MS` or with `parentSignal`. */
 export async function runWithTimeout<TResult>(

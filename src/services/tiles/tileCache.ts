@@ -1,7 +1,7 @@
 import { getAncestorTile, type TileId, type TileImage } from '../../domain/map/tiles';
 import type { SqlDatabase, SqlDatabaseProvider } from '../../platform/SqlDatabase';
 
-export const MAX_CACHE_SIZE_BYTES = 100_000_000;
+const MAX_CACHE_SIZE_BYTES = 100_000_000;
 /** Eviction frees more than it must, so that it does not run again for the next tile. */
 const EVICTION_TARGET_RATIO = 0.9;
 /** An ancestor further up is too blurred to be of use. */

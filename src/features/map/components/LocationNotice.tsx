@@ -9,6 +9,7 @@ import { BLOCKER_TEXTS } from '../../permissions/blockerTexts';
 import { ResolveBlockerButton } from '../../permissions/components/ResolveBlockerButton';
 import { useLocationBlocker } from '../../permissions/hooks/useLocationBlocker';
 import { MapBanner } from './MapBanner';
+import { MAX_MAP_FONT_SCALE } from './mapMetrics';
 
 /** Says why the map cannot follow the user yet. Renders nothing once there is a position. */
 export function LocationNotice({ onClose }: { readonly onClose: () => void }): ReactElement | null {
@@ -23,7 +24,7 @@ export function LocationNotice({ onClose }: { readonly onClose: () => void }): R
   return (
     <Card role="alert" style={styles.card}>
       <View style={styles.header}>
-        <AppText variant="rowTitle" maxFontSizeMultiplier={1.5} style={styles.title}>
+        <AppText variant="rowTitle" maxFontSizeMultiplier={MAX_MAP_FONT_SCALE} style={styles.title}>
           {BLOCKER_TEXTS[blocker].title}
         </AppText>
         <SquareButton icon="close" label="Not now" variant="plain" onPress={onClose} />

@@ -6,8 +6,7 @@ import type { LabelledAction } from '../../../components/Notice';
 import { Touchable } from '../../../components/Touchable';
 import { MIN_TARGET_SIZE, RADII, SHADOWS } from '../../../theme/metrics';
 import { useColors } from '../../../theme/theme';
-
-const MAX_FONT_SCALE = 1.5;
+import { MAX_MAP_FONT_SCALE } from './mapMetrics';
 
 interface MapBannerProps {
   readonly icon: IconName;
@@ -24,14 +23,18 @@ export function MapBanner({ icon, text, action }: MapBannerProps): ReactElement 
       <AppText
         variant="caption"
         color="onInverseSurface"
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_MAP_FONT_SCALE}
         style={styles.text}
       >
         {text}
       </AppText>
       {action && (
         <Touchable label={action.label} onPress={action.onPress} style={styles.action}>
-          <AppText variant="button" color="inverseAccent" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          <AppText
+            variant="button"
+            color="inverseAccent"
+            maxFontSizeMultiplier={MAX_MAP_FONT_SCALE}
+          >
             {action.label}
           </AppText>
         </Touchable>

@@ -7,9 +7,6 @@ import { ZOOM_RANGE } from '../../../domain/map/viewport';
 import { DRIVING_TARGET_SIZE } from '../../../theme/metrics';
 import type { MapSession } from '../session/mapSession';
 
-/** Below this height the zoom buttons would reach the top card; a double tap still zooms in. */
-const MIN_HEIGHT_FOR_ZOOM_BUTTONS = 660;
-
 interface MapButtonsProps {
   readonly session: MapSession;
   readonly onLocate: () => void;
@@ -21,30 +18,24 @@ export function MapButtons({ session, onLocate }: MapButtonsProps): ReactElement
   const hasPoints = useLibrary(({ pointCount }) => pointCount > 0);
   const hasFix = useDrive(({ fix }) => fix !== undefined);
   const isFollowingFix = useStore(session, ({ isFollowing }) => isFollowing) && hasFix;
-  const isTall = useStore(
-    session,
-    ({ viewport }) => viewport.height >= MIN_HEIGHT_FOR_ZOOM_BUTTONS,
-  );
   const canZoomIn = useStore(session, ({ viewport }) => viewport.zoom < ZOOM_RANGE.max);
   const canZoomOut = useStore(session, ({ viewport }) => viewport.zoom > ZOOM_RANGE.min);
   return (
     <View style={styles.column}>
-      {isTall && (
-        <View style={styles.zoomButtons}>
-          <SquareButton
-            icon="plus"
-            label="Zoom in"
-            isDisabled={!canZoomIn}
-            onPress={() => session.camera.zoomBy(1)}
-          />
-          <SquareButton
-            icon="minus"
-            label="Zoom out"
-            isDisabled={!canZoomOut}
-            onPress={() => session.camera.zoomBy(-1)}
-          />
-        </View>
-      )}
+      <View style={styles.zoomButtons}>
+        <SquareButton
+          icon="plus"
+          label="Zoom in"
+          isDisabled={!canZoomIn}
+          onPress={() => session.camera.zoomBy(1)}
+        />
+        <SquareButton
+          icon="minus"
+          label="Zoom out"
+          isDisabled={!canZoomOut}
+          onPress={() => session.camera.zoomBy(-1)}
+        />
+      </View>
       {hasPoints && (
         <SquareButton
           icon="fit-to-screen-outline"

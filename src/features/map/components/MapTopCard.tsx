@@ -13,10 +13,9 @@ import { formatCount } from '../../../domain/text/format';
 import { RADII, SHADOWS } from '../../../theme/metrics';
 import { useColors } from '../../../theme/theme';
 import type { MapSession } from '../session/mapSession';
+import { MAX_MAP_FONT_SCALE } from './mapMetrics';
 
 const ADD_HINT = 'Hold the map to add a point';
-/** The card floats over the map, which larger text would hide. */
-const MAX_FONT_SCALE = 1.5;
 
 /** "Show filtered" while there is a search result, and otherwise what the library holds. */
 export function MapTopCard({ session }: { readonly session: MapSession }): ReactElement {
@@ -79,14 +78,14 @@ function LibrarySummary({ isLoading }: { readonly isLoading: boolean }): ReactEl
 function Titles(props: { readonly title: string; readonly subtitle: string }): ReactElement {
   return (
     <View style={styles.titles}>
-      <AppText variant="rowTitle" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+      <AppText variant="rowTitle" maxFontSizeMultiplier={MAX_MAP_FONT_SCALE}>
         {props.title}
       </AppText>
       <AppText
         variant="caption"
         color="secondaryText"
         numberOfLines={2}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_MAP_FONT_SCALE}
       >
         {props.subtitle}
       </AppText>

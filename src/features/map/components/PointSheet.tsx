@@ -18,6 +18,7 @@ import { PAGE_PADDING, RADII } from '../../../theme/metrics';
 import { useColors } from '../../../theme/theme';
 import type { MapEditor } from '../session/mapEditor';
 import type { Selection } from '../session/mapState';
+import { MAX_MAP_FONT_SCALE } from './mapMetrics';
 
 interface PointSheetProps {
   readonly point: Point;
@@ -46,7 +47,12 @@ export function PointSheet({ point, selection, editor }: PointSheetProps): React
         <AppText variant="sectionTitle" role="heading" numberOfLines={2}>
           {point.name}
         </AppText>
-        <AppText variant="caption" color="secondaryText" numberOfLines={2}>
+        <AppText
+          variant="caption"
+          color="secondaryText"
+          maxFontSizeMultiplier={MAX_MAP_FONT_SCALE}
+          numberOfLines={2}
+        >
           {distanceText ? `${category.name} · ${distanceText}` : category.name}
         </AppText>
       </View>
@@ -61,7 +67,7 @@ export function PointSheet({ point, selection, editor }: PointSheetProps): React
   return (
     <SheetSurface header={header} onClose={editor.clearSelection} style={{ paddingBottom }}>
       <ScrollView contentContainerStyle={styles.details}>
-        <AppText variant="caption" color="secondaryText">
+        <AppText variant="caption" color="secondaryText" maxFontSizeMultiplier={MAX_MAP_FONT_SCALE}>
           {`${formatCoordinates(point)} · ${alertText}`}
         </AppText>
         {point.note ? <AppText numberOfLines={2}>{point.note}</AppText> : null}

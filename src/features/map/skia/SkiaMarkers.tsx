@@ -1,6 +1,7 @@
-import { memo, type ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { useStableCallback } from '../../../components/hooks/useStableCallback';
 import { ClusterBubble } from '../../../components/map/ClusterBubble';
 import { MARKER_FRAME_SIZE } from '../../../components/map/markerFrame';
 import { PointPin, usePointCategory } from '../../../components/map/PointPin';
@@ -59,25 +60,31 @@ export const SkiaPointMarker = memo(function SkiaPointMarker(
   );
 });
 
-export const SkiaClusterMarker = memo(function SkiaClusterMarker(
+/** Each pan and edit makes new cluster objects; the marker renders only when its values change. */
+export function SkiaClusterMarker(
   props: MarkerProps & { readonly cluster: Cluster },
 ): ReactElement {
   const { camera, events, cluster } = props;
-  return (
-    <PinnedView
-      camera={camera}
-      markerKey={cluster.key}
-      position={cluster}
-      testID="cluster-marker"
-      role="button"
-      aria-label={formatCount(cluster.count, 'point')}
-      accessibilityActions={ACCESSIBILITY_ACTIONS}
-      onAccessibilityAction={() => events.onClusterPress(cluster.getPoints())}
-    >
-      <ClusterBubble count={cluster.count} />
-    </PinnedView>
+  const { key, lat, lon, count } = cluster;
+  const pressCluster = useStableCallback(() => events.onClusterPress(cluster.getPoints()));
+  return useMemo(
+    () => (
+      <PinnedView
+        camera={camera}
+        markerKey={key}
+        position={{ lat, lon }}
+        testID="cluster-marker"
+        role="button"
+        aria-label={formatCount(count, 'point')}
+        accessibilityActions={ACCESSIBILITY_ACTIONS}
+        onAccessibilityAction={pressCluster}
+      >
+        <ClusterBubble count={count} />
+      </PinnedView>
+    ),
+    [camera, count, key, lat, lon, pressCluster],
   );
-});
+}
 
 /** Reads the fix itself, so that a fix re-renders no other marker. */
 export function SkiaPositionMarker(props: {

@@ -1,6 +1,7 @@
-import { memo, useEffect, useState, type ReactElement } from 'react';
+import { memo, useEffect, useMemo, useState, type ReactElement } from 'react';
 import { Circle, Marker, type LatLng, type MapMarkerProps } from 'react-native-maps';
 import { useServices } from '../../../components/hooks/useServices';
+import { useStableCallback } from '../../../components/hooks/useStableCallback';
 import { ClusterBubble } from '../../../components/map/ClusterBubble';
 import { getRadiusPaint } from '../../../components/map/mapPaint';
 import { PointPin, usePointCategory } from '../../../components/map/PointPin';
@@ -72,22 +73,28 @@ interface ClusterMarkerProps {
   readonly onPress: () => void;
 }
 
+/** Each pan and edit makes new cluster objects; the marker renders only when its values change. */
 export function GoogleClusterMarker({
   position,
   count,
   onPress,
 }: ClusterMarkerProps): ReactElement {
-  return (
-    <RasterMarker
-      key={count}
-      testID="cluster-marker"
-      accessibilityLabel={formatCount(count, 'point')}
-      coordinate={position}
-      zIndex={1}
-      onPress={onPress}
-    >
-      <ClusterBubble count={count} />
-    </RasterMarker>
+  const { latitude, longitude } = position;
+  const pressCluster = useStableCallback(onPress);
+  return useMemo(
+    () => (
+      <RasterMarker
+        key={count}
+        testID="cluster-marker"
+        accessibilityLabel={formatCount(count, 'point')}
+        coordinate={{ latitude, longitude }}
+        zIndex={1}
+        onPress={pressCluster}
+      >
+        <ClusterBubble count={count} />
+      </RasterMarker>
+    ),
+    [count, latitude, longitude, pressCluster],
   );
 }
 
