@@ -80,10 +80,11 @@ function findRowEnd(
   startIndex: number,
   lineEndIndex: number,
 ): number {
-  let endIndex = lineEndIndex;
-  quotedField.lastIndex = startIndex;
-  while ((quotedField.exec(text)?.index ?? endIndex) < endIndex) {
-    if (quotedField.lastIndex >= endIndex) endIndex = findLineEnd(text, quotedField.lastIndex);
+  const token = new RegExp(`${quotedField.source}|${LINE_BREAK.source}`, 'gm');
+  token.lastIndex = startIndex;
+  while (token.test(text)) {
+    const { lastIndex } = token;
+    if (lastIndex >= lineEndIndex && '\r\n'.includes(text.charAt(lastIndex - 1))) return lastIndex;
   }
-  return endIndex;
+  return text.length;
 }

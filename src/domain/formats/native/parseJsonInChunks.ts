@@ -2,7 +2,7 @@ import type { Job } from '../../jobs/job';
 import { UserFacingError } from '../../model/UserFacingError';
 import { isRecord } from './fieldRules';
 
-const CHUNK_LENGTH = 131_072;
+const CHUNK_LENGTH = 65_536;
 const POINTS_START = /"points"\s*:\s*\[/;
 const OBJECT_SEPARATOR = /\}\s*,(?=\s*\{)/g;
 
@@ -25,7 +25,7 @@ export function* parseJsonInChunks(text: string): Job<unknown> {
     const endIndex = OBJECT_SEPARATOR.lastIndex;
     const elements = tryParseJson(`[${text.slice(startIndex, endIndex - 1)}]`);
     if (Array.isArray(elements)) {
-      elements.forEach((element) => points.push(element));
+      for (const element of elements) points.push(element);
       startIndex = endIndex;
       chunkLength = CHUNK_LENGTH;
     } else {

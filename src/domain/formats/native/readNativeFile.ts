@@ -10,6 +10,8 @@ import { FieldError, isRecord, type JsonRecord } from './fieldRules';
 import { parseJsonInChunks } from './parseJsonInChunks';
 import { validateCategory, validatePoint } from './validateRecords';
 
+const RECORDS_PER_STEP = 500;
+
 interface NativeDocument {
   readonly categories: readonly unknown[];
   readonly points: readonly unknown[];
@@ -82,13 +84,14 @@ function* validateList<TRecord>(
   validateRecord: (record: JsonRecord, index: number) => TRecord,
 ): Job<TRecord[]> {
   const records: TRecord[] = [];
+  const validateBatch = (batch: readonly unknown[]): void => {
+    for (const value of batch) {
+      if (!isRecord(value)) throw new FieldError('it is not an object');
+      records.push(validateRecord(value, records.length));
+    }
+  };
   try {
-    yield* forEachBatch(values, (batch) => {
-      for (const value of batch) {
-        if (!isRecord(value)) throw new FieldError('it is not an object');
-        records.push(validateRecord(value, records.length));
-      }
-    });
+    yield* forEachBatch(values, validateBatch, RECORDS_PER_STEP);
   } catch (error) {
     if (!(error instanceof FieldError)) throw error;
     const position = formatInteger(records.length + 1);
