@@ -3,8 +3,7 @@ import { App } from '../../src/App';
 import type { PermissionStatus } from '../../src/domain/model/permissions';
 import { flushPromises, startServices, type StartOptions, type TestContext } from './startServices';
 
-/** Longer than the 32 ms timer that the tab navigator starts after a tab change. */
-const LIBRARY_TIMER_DELAY_MS = 40;
+const FRAME_DURATION_MS = 17;
 
 interface RenderOptions extends StartOptions {
   readonly isFirstRun?: boolean;
@@ -22,10 +21,10 @@ export async function renderApp(options: RenderOptions = {}): Promise<TestContex
   return context;
 }
 
-/** Waits for pending work, and then for the timers that FlashList and the tab navigator start. */
+/** Waits for pending work, and then for the frame that a new FlashList schedules for its layout. */
 export async function settleScreen(): Promise<void> {
   await act(flushPromises);
-  await act(() => new Promise((resolve) => setTimeout(resolve, LIBRARY_TIMER_DELAY_MS)));
+  await act(() => new Promise((resolve) => setTimeout(resolve, FRAME_DURATION_MS)));
 }
 
 /** Presses the control with this accessible name, and waits for the work that it starts. */
