@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useServices } from '../components/hooks/useServices';
 import type { ParamList, StackRoutes } from '../components/routes';
 import * as screens from './screenLoaders';
+import { overrideStackRouter } from './stackRouter';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<ParamList<StackRoutes>>();
@@ -13,6 +14,7 @@ export function StackNavigator(): ReactElement {
     <Stack.Navigator
       initialRouteName={hasCompletedOnboarding ? 'Tabs' : 'Onboarding'}
       screenOptions={{ headerShown: false }}
+      UNSTABLE_router={overrideStackRouter}
     >
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="Onboarding" getComponent={screens.loadOnboardingScreen} />

@@ -33,7 +33,7 @@ export function ExportScreen({ route }: ScreenProps<'Export'>): ReactElement {
           <ActionButton
             label="Import a file"
             icon="tray-arrow-down"
-            onPress={() => navigation.navigate('Import', undefined, { pop: true })}
+            onPress={() => navigation.navigate('Import')}
           />
         </EmptyState>
       </StackScreen>

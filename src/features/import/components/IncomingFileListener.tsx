@@ -12,8 +12,7 @@ export function IncomingFileListener(): null {
   useEffect(() => {
     if (!hasIncomingFile) return;
     importer.acknowledgeIncomingFile();
-    // `pop` returns to an Import screen that is already in the stack, so there is never a second.
-    navigation.navigate('Import', undefined, { pop: true });
+    navigation.navigate('Import');
   }, [hasIncomingFile, importer, navigation]);
 
   return null;

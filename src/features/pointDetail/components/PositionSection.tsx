@@ -27,7 +27,7 @@ export function PositionSection({ point }: { readonly point: Point }): ReactElem
 
   function showOnMap(): void {
     const params = { fitPointIds: [point.id] };
-    navigation.navigate('Tabs', { screen: 'Map', params }, { pop: true });
+    navigation.navigate('Tabs', { screen: 'Map', params });
   }
 
   return (
