@@ -40,6 +40,7 @@ function formatPoint(point: Point): string {
     source: point.source,
     createdAt: point.createdAt,
     updatedAt: point.updatedAt,
+    listValues: point.listValues,
   };
   return JSON.stringify(record);
 }

@@ -3,6 +3,7 @@ import { forEachBatch, scaleProgress, type Job } from '../jobs/job';
 import { UNCATEGORISED } from '../model/category';
 import type { ChangeSet } from '../model/changeSet';
 import type { Point, PointContent } from '../model/point';
+import { editPoint, getEdits, getListPoint } from '../model/pointEdits';
 import type { ImportPlan } from './importPlan';
 
 export interface IdentitySource {
@@ -12,7 +13,7 @@ export interface IdentitySource {
   reserveSequences(count: number): number;
 }
 
-type PointIdentity = Omit<Point, keyof PointContent | 'source'>;
+type PointIdentity = Omit<Point, keyof PointContent | 'source' | 'listValues'>;
 
 /** Creates the records of `plan`. Returns undefined when the library already matches the file. */
 export function* buildChangeSet(
@@ -40,7 +41,8 @@ export function* buildChangeSet(
   yield* addPoints(updates, ({ before: point, content }) => {
     before.push(point);
     const note = point.note ?? content.note;
-    return createPoint({ ...content, note }, { ...point, updatedAt: now });
+    const listPoint = createPoint({ ...content, note }, getListPoint(point));
+    return editPoint(listPoint, getEdits(point), now);
   });
   yield* addPoints(newPoints, (content) =>
     createPoint(content, {

@@ -1,5 +1,6 @@
 import type { Coordinates } from '../geo/coordinates';
 import { forEachBatch, scaleProgress, type Job } from '../jobs/job';
+import { getListCategoryId, getListPoint } from '../model/pointEdits';
 import { countFreeSlots, type LibrarySnapshot } from './importPlan';
 import { getPositionKey } from './positionKey';
 
@@ -9,7 +10,7 @@ const MIN_CATEGORY_SHARE = 2 / 3;
 
 export interface EarlierImport {
   readonly categoryId: string;
-  /** True when each holds most of the other's positions; false when only the category does. */
+  /** True when each holds most of the other's positions; false when only one does. */
   readonly isUpdate: boolean;
 }
 
@@ -20,7 +21,7 @@ interface CategoryOverlap {
   sharedImportedCount: number;
 }
 
-/** Finds the category that already holds most of the file's positions. */
+/** Finds the category that the file's list was imported into, by the positions it had then. */
 export function* findEarlierImport(
   filePoints: readonly Coordinates[],
   library: LibrarySnapshot,
@@ -34,19 +35,25 @@ export function* findEarlierImport(
   const overlaps = yield* scaleProgress(measureOverlaps(library, fileKeys), 0.4, 1);
 
   const update = overlaps.find(
-    ({ sharedPositionKeys, importedCount, sharedImportedCount }) =>
-      sharedPositionKeys.size > fileKeys.size * MIN_FILE_SHARE &&
-      importedCount > 0 &&
-      sharedImportedCount >= importedCount * MIN_CATEGORY_SHARE,
+    (overlap) =>
+      overlap.sharedPositionKeys.size > fileKeys.size * MIN_FILE_SHARE && isCoveredByFile(overlap),
   );
   if (update) return { categoryId: update.categoryId, isUpdate: true };
 
-  // A category that the tier limit cut short can hold no more of the file than there is room for.
-  const part = overlaps.find(({ sharedPositionKeys, importedCount }) => {
-    const importableCount = Math.min(fileKeys.size, countFreeSlots(library) + importedCount);
-    return sharedPositionKeys.size > importableCount * MIN_FILE_SHARE;
+  const part = overlaps.find((overlap) => {
+    // A category that the tier limit cut short holds no more of the file than there is room for.
+    const importableCount = Math.min(
+      fileKeys.size,
+      countFreeSlots(library) + overlap.importedCount,
+    );
+    const holdsFile = overlap.sharedPositionKeys.size > importableCount * MIN_FILE_SHARE;
+    return holdsFile || isCoveredByFile(overlap);
   });
   return part && { categoryId: part.categoryId, isUpdate: false };
+}
+
+function isCoveredByFile({ importedCount, sharedImportedCount }: CategoryOverlap): boolean {
+  return importedCount > 0 && sharedImportedCount >= importedCount * MIN_CATEGORY_SHARE;
 }
 
 /** Returns the categories that have points, those that share most positions first. */
@@ -57,14 +64,14 @@ function* measureOverlaps(
   const overlapById = new Map<string, CategoryOverlap>();
   yield* forEachBatch(library.points, (batch) => {
     for (const point of batch) {
-      const { categoryId } = point;
+      const categoryId = getListCategoryId(point, library.categories);
       let overlap = overlapById.get(categoryId);
       if (!overlap) {
         const sharedPositionKeys = new Set<number>();
         overlap = { categoryId, sharedPositionKeys, importedCount: 0, sharedImportedCount: 0 };
         overlapById.set(categoryId, overlap);
       }
-      const key = getPositionKey(point);
+      const key = getPositionKey(getListPoint(point));
       const isShared = fileKeys.has(key);
       if (isShared) overlap.sharedPositionKeys.add(key);
       if (point.source === 'manual') continue;

@@ -3,17 +3,23 @@ import { filterInBatches, forEachBatch, scaleProgress, type Job } from '../jobs/
 import type { Category } from '../model/category';
 import { NO_CHANGES } from '../model/changeSet';
 import type { Point } from '../model/point';
+import { getListCategoryId, getListPoint } from '../model/pointEdits';
 import { countFreeSlots, NO_COUNTS, type ImportPlan, type PlanContext } from './importPlan';
 import { getPositionKey } from './positionKey';
 import { truncatePoints } from './truncatePoints';
 
-/** Adds the points that `category` does not have yet, as far as the tier limit allows. */
+/** Adds the points that are not in `category` and were not moved out of it, up to the tier limit. */
 export function* planAppend(
   filePoints: readonly ParsedPoint[],
   category: Category,
   { library, origin }: PlanContext,
 ): Job<ImportPlan> {
-  const categoryJob = filterInBatches(library.points, (point) => point.categoryId === category.id);
+  const categoryJob = filterInBatches(
+    library.points,
+    (point) =>
+      point.categoryId === category.id ||
+      getListCategoryId(point, library.categories) === category.id,
+  );
   const categoryPoints = yield* scaleProgress(categoryJob, 0, 0.1);
   const missingPoints = yield* scaleProgress(omitKnownPoints(filePoints, categoryPoints), 0.1, 0.7);
   const truncateJob = truncatePoints(missingPoints, countFreeSlots(library), origin);
@@ -35,17 +41,21 @@ export function* planAppend(
   };
 }
 
-/** Drops the file's points that have the position and the name of one of `knownPoints`. */
+/** Drops the file's points with the position and name, edited or imported, of a known point. */
 export function* omitKnownPoints(
   filePoints: readonly ParsedPoint[],
   knownPoints: readonly Point[],
 ): Job<readonly ParsedPoint[]> {
   if (knownPoints.length === 0) return filePoints;
   const positionKeysByName = new Map<string, Set<number>>();
+  function indexPoint(point: Point): void {
+    const positionKeys = positionKeysByName.get(point.name) ?? new Set();
+    positionKeysByName.set(point.name, positionKeys.add(getPositionKey(point)));
+  }
   const indexJob = forEachBatch(knownPoints, (batch) => {
     for (const point of batch) {
-      const positionKeys = positionKeysByName.get(point.name) ?? new Set();
-      positionKeysByName.set(point.name, positionKeys.add(getPositionKey(point)));
+      indexPoint(point);
+      if (point.listValues) indexPoint(getListPoint(point));
     }
   });
   yield* scaleProgress(indexJob, 0, 0.5);

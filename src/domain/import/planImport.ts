@@ -34,7 +34,7 @@ export interface RecordFactory {
 
 export interface PlanResult {
   readonly plan: ImportPlan;
-  /** Present when the target category already holds most of the file. */
+  /** Present when the target category already holds the list, or a part of it. */
   readonly earlierImport?: EarlierImport;
 }
 

@@ -3,6 +3,7 @@ import { filterInBatches, forEachBatch, mapInBatches, scaleProgress, type Job } 
 import { UNCATEGORISED, type Category } from '../model/category';
 import { findCategoryByName } from '../model/categoryRules';
 import type { Point } from '../model/point';
+import { remapCategoryIds } from '../model/pointEdits';
 import { countFreeSlots, NO_COUNTS, type ImportPlan, type PlanContext } from './importPlan';
 import { truncatePoints } from './truncatePoints';
 
@@ -50,7 +51,7 @@ function* planNativeAppend(
   return {
     mode: 'append',
     newPoints: [],
-    restoredPoints: yield* scaleProgress(remapCategoryIds(keptPoints, categoryIdByFileId), 0.7, 1),
+    restoredPoints: yield* scaleProgress(remapPoints(keptPoints, categoryIdByFileId), 0.7, 1),
     updates: [],
     deletedPoints: [],
     categories: { before: [], after: newCategories },
@@ -83,7 +84,7 @@ function* planNativeReplace(
   const categoryIdByFileId = new Map(
     fileUncategorised && [[fileUncategorised.id, UNCATEGORISED.id]],
   );
-  const remapJob = remapCategoryIds(keptPoints, categoryIdByFileId);
+  const remapJob = remapPoints(keptPoints, categoryIdByFileId);
   const restoredPoints = yield* scaleProgress(remapJob, 0.8, 1);
   const replacedCategories = library.categories.filter(
     ({ id }) => fileUncategorised !== undefined || id !== UNCATEGORISED.id,
@@ -105,12 +106,9 @@ function* planNativeReplace(
   };
 }
 
-function remapCategoryIds(
+function remapPoints(
   points: readonly Point[],
   categoryIdByFileId: ReadonlyMap<string, string>,
 ): Job<Point[]> {
-  return mapInBatches(points, (point) => {
-    const categoryId = categoryIdByFileId.get(point.categoryId) ?? point.categoryId;
-    return categoryId === point.categoryId ? point : { ...point, categoryId };
-  });
+  return mapInBatches(points, (point) => remapCategoryIds(point, categoryIdByFileId));
 }

@@ -3,6 +3,7 @@ import { forEachBatch, scaleProgress, type Job } from '../jobs/job';
 import type { Category } from '../model/category';
 import { NO_CHANGES } from '../model/changeSet';
 import type { Point } from '../model/point';
+import { getListCategoryId, getListPoint } from '../model/pointEdits';
 import { countFreeSlots, type ImportPlan, type PlanContext, type PointUpdate } from './importPlan';
 import { omitKnownPoints } from './planAppend';
 import { getPositionKey } from './positionKey';
@@ -11,23 +12,28 @@ import { truncatePoints } from './truncatePoints';
 /** Bounds the search among coincident points, so that it stays linear when all coincide. */
 const MAX_COMPARED_CANDIDATE_COUNT = 16;
 
-/** Replaces the imported points of `category`. Its hand-made points stay. */
+/**
+ * Replaces the points that were imported into `category`, wherever the user has moved them since.
+ * Points that the user made, or moved into it from another list, stay.
+ */
 export function* planReplace(
   filePoints: readonly ParsedPoint[],
   category: Category,
   { library, origin }: PlanContext,
 ): Job<ImportPlan> {
-  const manualPoints: Point[] = [];
+  const userPoints: Point[] = [];
   const importedPoints: Point[] = [];
   const partitionJob = forEachBatch(library.points, (batch) => {
     for (const point of batch) {
-      if (point.categoryId !== category.id) continue;
-      (point.source === 'manual' ? manualPoints : importedPoints).push(point);
+      const isFromList =
+        point.source !== 'manual' && getListCategoryId(point, library.categories) === category.id;
+      if (isFromList) importedPoints.push(point);
+      else if (point.categoryId === category.id) userPoints.push(point);
     }
   });
   yield* scaleProgress(partitionJob, 0, 0.1);
 
-  const listPoints = yield* scaleProgress(omitKnownPoints(filePoints, manualPoints), 0.1, 0.2);
+  const listPoints = yield* scaleProgress(omitKnownPoints(filePoints, userPoints), 0.1, 0.2);
   const capacity = countFreeSlots(library) + importedPoints.length;
   const keptPoints = yield* scaleProgress(truncatePoints(listPoints, capacity, origin), 0.2, 0.4);
   const difference = yield* scaleProgress(comparePoints(importedPoints, keptPoints), 0.4, 1);
@@ -50,7 +56,7 @@ export function* planReplace(
   };
 }
 
-/** Pairs each of the file's points with at most one existing point at the same position. */
+/** Pairs each of the file's points with at most one existing point imported at that position. */
 function* comparePoints(
   existingPoints: readonly Point[],
   filePoints: readonly ParsedPoint[],
@@ -59,7 +65,7 @@ function* comparePoints(
   const unpairedByPosition = new Map<number, Point[]>();
   const indexJob = forEachBatch(existingPoints.slice().reverse(), (batch) => {
     for (const point of batch) {
-      const key = getPositionKey(point);
+      const key = getPositionKey(getListPoint(point));
       const stack = unpairedByPosition.get(key);
       if (stack) stack.push(point);
       else unpairedByPosition.set(key, [point]);
@@ -99,7 +105,7 @@ function removeExactMatch(stack: Point[], content: ParsedPoint): boolean {
   const lastIndex = Math.max(0, stack.length - MAX_COMPARED_CANDIDATE_COUNT);
   for (let index = stack.length - 1; index >= lastIndex; index--) {
     const point = stack[index];
-    if (point && hasSameDetails(point, content)) {
+    if (point && hasSameDetails(getListPoint(point), content)) {
       stack.splice(index, 1);
       return true;
     }

@@ -20,6 +20,24 @@ export interface PointContent extends Coordinates {
   readonly isBidirectional?: boolean;
 }
 
+/** The fields that an update of a list would overwrite, or needs in order to recognise a point. */
+export const LIST_FIELDS = [
+  'categoryId',
+  'lat',
+  'lon',
+  'name',
+  'speedLimitKmh',
+  'directionDeg',
+  'isBidirectional',
+] as const;
+
+/** The imported value of each field that the user has edited; null where the list gave none. */
+export type ListValues = {
+  readonly [TField in (typeof LIST_FIELDS)[number]]?: undefined extends Point[TField]
+    ? NonNullable<Point[TField]> | null
+    : Point[TField];
+};
+
 /** Immutable: an edit replaces the record, so undo entries can hold references. */
 export interface Point extends PointContent {
   readonly id: string;
@@ -30,6 +48,8 @@ export interface Point extends PointContent {
   readonly source: PointSource;
   readonly createdAt: number;
   readonly updatedAt: number;
+  /** Absent for a hand-made point and for an unedited one. */
+  readonly listValues?: ListValues;
 }
 
 /** The fields of a point that a form or a bulk action may change. */

@@ -59,9 +59,13 @@ export function describeMode(plan: ImportPlan): string | undefined {
     return 'The category is new, so there is nothing to replace.';
   }
   const removal = `${counts.removed === 0 ? 'No points' : formatCount(counts.removed, 'point')} will be removed`;
-  return targetCategory
-    ? `${removal} from ${targetCategory.name}. Points that you added yourself stay.`
-    : `Replaces all your points and categories with the file’s. ${removal}.`;
+  if (!targetCategory) {
+    return `Replaces all your points and categories with the file’s. ${removal}.`;
+  }
+  const editedCount = plan.deletedPoints.filter(({ listValues }) => listValues).length;
+  const editedPart =
+    editedCount > 0 ? `, including ${formatInteger(editedCount)} that you edited or moved` : '';
+  return `${removal} from ${targetCategory.name}${editedPart}. Your own points stay, and the others keep your edits.`;
 }
 
 export function describeLimit(

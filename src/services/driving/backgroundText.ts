@@ -4,7 +4,7 @@ import type { NotificationText } from '../../platform/Notifier';
 
 export type StopReason = PermissionBlocker | 'notificationRemoved' | 'stopped';
 
-export const START_FAILURE_MESSAGE = 'Your phone didn’t let Background start. Please try again.';
+export const START_FAILURE_MESSAGE = 'Your phone did not let Background start. Try again.';
 
 /** The text of the persistent notification. */
 export function formatBackgroundNotification(

@@ -79,7 +79,7 @@ export function createPositionMarker(core: CoreServices, session: AlertSession):
       const tappedAt = clock.now();
       if (isAwaitingFix || Math.abs(tappedAt - lastTappedAt) < DEBOUNCE_MS) return;
       if (drive.getState().gpsStatus === 'off') {
-        snackbar.show({ text: 'Turn on precise location to mark your position.' });
+        snackbar.show({ text: 'Switch on precise location to mark your position.' });
         return;
       }
       lastTappedAt = tappedAt;

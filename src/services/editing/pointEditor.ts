@@ -3,6 +3,7 @@ import { mapInBatches } from '../../domain/jobs/job';
 import { UNCATEGORISED, type Category } from '../../domain/model/category';
 import { createPointChangeSet } from '../../domain/model/changeSet';
 import type { Point, PointChanges, PointContent } from '../../domain/model/point';
+import { editPoint } from '../../domain/model/pointEdits';
 import { formatCount } from '../../domain/text/format';
 import type { PlatformAdapters } from '../../platform/PlatformAdapters';
 import type { LibraryStore } from '../../store/library/libraryStore';
@@ -25,7 +26,7 @@ export function createPointEditor(
   { clock, ids }: PlatformAdapters,
 ): PointEditor {
   function commitUpdate(label: string, point: Point, fields: PointChanges, text?: string): boolean {
-    const updatedPoint = { ...point, ...fields, updatedAt: clock.now() };
+    const updatedPoint = editPoint(point, fields, clock.now());
     const changeSet = createPointChangeSet(label, { before: [point], after: [updatedPoint] });
     return changes.commit(changeSet, text === undefined ? undefined : { text });
   }
@@ -53,7 +54,7 @@ export function createPointEditor(
 
     async setCategory(points, { id: categoryId, name }) {
       const updatedAt = clock.now();
-      const job = mapInBatches(points, (point) => ({ ...point, categoryId, updatedAt }));
+      const job = mapInBatches(points, (point) => editPoint(point, { categoryId }, updatedAt));
       const after = await runJob(job, clock);
       if (!after) return false;
       return changes.commit(createPointChangeSet('category change', { before: points, after }), {

@@ -44,5 +44,6 @@ export async function commitImport(
     importedCount: countImportedPoints(plan),
     skippedCount: result.skippedCount,
     categoryName: plan.targetCategory?.name,
+    pointLimit: preview.pointLimit,
   };
 }

@@ -37,6 +37,8 @@ export interface ImportSummary {
   readonly counts: ImportCounts;
   readonly importedCount: number;
   readonly skippedCount: number;
+  /** The tier limit at the time of the import. */
+  readonly pointLimit: number;
   /** Absent for a native file. */
   readonly categoryName?: string;
   /** Absent when the library already matched the file. */

@@ -145,6 +145,38 @@ describe('the preview', () => {
   });
 });
 
+describe('the summary', () => {
+  test('an upgrade offers the points that did not fit, for the same category', async () => {
+    await importText(context, 'cameras.txt', createListText(2000));
+
+    await context.services.entitlement.purchase();
+    await flushPromises();
+
+    expect(getPreview(context).plan).toMatchObject({
+      targetCategory: { name: 'Cameras' },
+      counts: { added: 1500, unchanged: 500, overLimit: 0 },
+    });
+  });
+
+  test('stays after an upgrade when every point fitted', async () => {
+    await importText(context, 'cameras.txt', createListText(3));
+
+    await context.services.entitlement.purchase();
+    await flushPromises();
+
+    expect(importer.getState().status).toBe('done');
+  });
+
+  test('Undo reports that it has lifted "Alert only these"', async () => {
+    await importText(context, 'cameras.txt', createListText(3));
+    context.services.alertScope.restrictToQuery('category = Cameras');
+
+    importer.undo();
+
+    expect(context.services.snackbar.getState().message?.text).toMatch(/all points alert again/);
+  });
+});
+
 describe('importing', () => {
   beforeEach(async () => {
     context = await startServices({ tier: 'full' });

@@ -6,12 +6,17 @@ import type { ReadonlyStore } from '../../store/ReadonlyStore';
 import type { CoreServices } from '../coreServices';
 import { runJob, type JobOptions } from '../runJob';
 import { commitImport, isPreviewCurrent } from './commitImport';
-import { IDLE_STATE, type ImportChoices, type ImportState } from './importState';
+import {
+  IDLE_STATE,
+  type ImportChoices,
+  type ImportState,
+  type ImportSummary,
+} from './importState';
 import { loadPreviewBuilder, type PreviewBuilder } from './previewBuilder';
 import { readInputFile } from './readInputFile';
 
 const READ_FAILURE_MESSAGE = 'This file could not be read. Save it to this phone and try again.';
-const IMPORT_FAILURE_MESSAGE = 'The import failed. Please try again.';
+const IMPORT_FAILURE_MESSAGE = 'The import failed. Try again.';
 
 /** Takes one file at a time from the picker through the preview to the library. */
 export interface Importer extends ReadonlyStore<ImportState> {
@@ -43,7 +48,7 @@ export function createImporter(core: CoreServices): Importer {
   function startTask(status: ImportState['status']): Required<JobOptions> {
     signal.aborted = true;
     signal = { aborted: false };
-    setState({ status, progress: 0, failure: undefined });
+    setState({ status, progress: 0, failure: undefined, summary: undefined });
     return { signal, onProgress: (progress) => setState({ progress }) };
   }
 
@@ -88,8 +93,11 @@ export function createImporter(core: CoreServices): Importer {
   }
 
   function refreshOutdatedPreview(): void {
-    const { status, preview } = getState();
+    const { status, preview, summary } = getState();
     if (status === 'waiting' && library.getState().status === 'ready') void refreshPreview();
+    if (status === 'done' && summary && library.getPointLimit() > summary.pointLimit) {
+      void refreshPreview();
+    }
     if (status !== 'ready' || !preview) return;
     const canKeepNearest =
       preview.plan.counts.overLimit > 0 && !preview.hasOrigin && drive.getState().fix !== undefined;
@@ -105,6 +113,13 @@ export function createImporter(core: CoreServices): Importer {
     signal.aborted = true;
     setState({ status: 'ready', choices: preview.choices });
     refreshOutdatedPreview();
+  }
+
+  /** A file that the tier limit cut short is kept, so that an upgrade can offer the rest of it. */
+  function showSummary(summary: ImportSummary): void {
+    if (summary.counts.overLimit === 0) buildPreview = undefined;
+    const choices = { ...getState().choices, categoryName: summary.categoryName };
+    setState({ status: 'done', summary, choices, preview: undefined });
   }
 
   return {
@@ -140,14 +155,14 @@ export function createImporter(core: CoreServices): Importer {
     },
 
     async confirm() {
-      const { status, preview, file } = getState();
+      const { status, preview } = getState();
       if (status !== 'ready' || !preview || !canRunPlan(preview.plan)) return;
       const task = startTask('importing');
       const summary = await commitImport(core, preview, task).catch(() => {
         snackbar.show({ text: IMPORT_FAILURE_MESSAGE });
       });
       if (task.signal.aborted) return;
-      if (summary) reset({ status: 'done', file, summary });
+      if (summary) showSummary(summary);
       else returnToPreview();
     },
 
@@ -156,7 +171,8 @@ export function createImporter(core: CoreServices): Importer {
       const { undoStack } = library.getState();
       if (!changeSet || undoStack[undoStack.length - 1] !== changeSet || !changes.undo()) return;
       reset();
-      snackbar.show({ text: 'Import undone' });
+      // The undo may have raised a notice of its own, which says more.
+      if (!snackbar.getState().message) snackbar.show({ text: 'Import undone' });
     },
 
     close() {

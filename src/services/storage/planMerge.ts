@@ -1,6 +1,7 @@
 import { UNCATEGORISED, type Category } from '../../domain/model/category';
 import { findCategoryByName } from '../../domain/model/categoryRules';
 import type { Point } from '../../domain/model/point';
+import { remapCategoryIds } from '../../domain/model/pointEdits';
 import type { IdGenerator } from '../../platform/IdGenerator';
 import type { LibraryStore } from '../../store/library/libraryStore';
 import type { LibraryContent } from './libraryChanges';
@@ -37,8 +38,7 @@ export function planMerge(
 
   const points: Point[] = [];
   for (const unsavedPoint of unsaved.points) {
-    const categoryId = mergedIdByCategoryId.get(unsavedPoint.categoryId) ?? UNCATEGORISED.id;
-    const point = { ...unsavedPoint, categoryId };
+    const point = remapCategoryIds(unsavedPoint, mergedIdByCategoryId);
     // An id is in both after the user imported a backup of the stored library.
     const storedPoint = library.getPoint(point.id);
     if (storedPoint && haveSameContent(storedPoint, point)) continue;
@@ -50,5 +50,5 @@ export function planMerge(
 
 function haveSameContent(first: Point, second: Point): boolean {
   const secondRecord = encodePoint({ ...second, sequence: first.sequence });
-  return encodePoint(first).every((value, index) => value === secondRecord[index]);
+  return JSON.stringify(encodePoint(first)) === JSON.stringify(secondRecord);
 }

@@ -1,4 +1,4 @@
-import type { Point, PointSource } from '../../domain/model/point';
+import type { ListValues, Point, PointSource } from '../../domain/model/point';
 import { InvalidRecordError } from './storageErrors';
 
 /**
@@ -22,9 +22,10 @@ export type PointRecord = readonly [
   speedLimitKmh: number | null,
   directionDeg: number | null,
   isBidirectional: boolean | null,
+  listValues?: ListValues | null,
 ];
 
-const FIELD_COUNT = 15;
+const MIN_FIELD_COUNT = 15;
 
 export function encodePoint(point: Point): PointRecord {
   return [
@@ -43,6 +44,7 @@ export function encodePoint(point: Point): PointRecord {
     point.speedLimitKmh ?? null,
     point.directionDeg ?? null,
     point.isBidirectional ?? null,
+    point.listValues ?? null,
   ];
 }
 
@@ -68,6 +70,7 @@ export function decodePoint(record: PointRecord, resolveCategoryId: (id: string)
   if (record[12] !== null) point.speedLimitKmh = record[12];
   if (record[13] !== null) point.directionDeg = record[13];
   if (record[14] !== null) point.isBidirectional = record[14];
+  if (record[15]) point.listValues = record[15];
   return point;
 }
 
@@ -75,7 +78,7 @@ export function decodePoint(record: PointRecord, resolveCategoryId: (id: string)
 function isPointRecord(record: unknown): boolean {
   return (
     Array.isArray(record) &&
-    record.length >= FIELD_COUNT &&
+    record.length >= MIN_FIELD_COUNT &&
     typeof record[0] === 'number' &&
     typeof record[1] === 'string' &&
     typeof record[2] === 'number' &&

@@ -33,6 +33,7 @@ const pointArbitrary = fc.record<Required<Omit<Point, 'id' | 'sequence' | 'categ
     source: fc.constantFrom('gpx', 'manual'),
     createdAt: fc.maxSafeNat(),
     updatedAt: fc.maxSafeNat(),
+    listValues: textArbitrary.map((name) => ({ name, speedLimitKmh: null })),
   },
   { requiredKeys: [] },
 );

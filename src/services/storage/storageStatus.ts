@@ -67,7 +67,9 @@ export function createStorageStatus(snackbar: SnackbarStore): StorageStatus {
     },
 
     reportSettingsReset() {
-      snackbar.show({ text: 'Your settings were damaged and have been reset. Please check them.' });
+      snackbar.show({
+        text: 'Your settings were damaged and have been reset. Check them in Settings.',
+      });
     },
 
     dismissDamageReport() {

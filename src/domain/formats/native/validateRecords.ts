@@ -10,9 +10,11 @@ import {
   type Category,
 } from '../../model/category';
 import {
+  LIST_FIELDS,
   MAX_NAME_LENGTH,
   POINT_SOURCES,
   SPEED_LIMIT_RANGE_KMH,
+  type ListValues,
   type Point,
 } from '../../model/point';
 import { SOUND_IDS } from '../../model/sound';
@@ -24,6 +26,7 @@ import {
   createNumberRule,
   createTextRule,
   ID,
+  isRecord,
   TEXT,
   type JsonRecord,
   type Rule,
@@ -36,6 +39,8 @@ const SOURCE = createChoiceRule(POINT_SOURCES);
 const TIMESTAMP = createNumberRule({ min: 0, max: Number.MAX_SAFE_INTEGER });
 const SPEED_LIMIT = createNumberRule(SPEED_LIMIT_RANGE_KMH);
 const DIRECTION = createNumberRule({ min: 0, max: 360 });
+
+const OBJECT: Rule<JsonRecord> = { isValid: isRecord, expectation: 'an object' };
 
 const CATEGORY_NAME: Rule<string> = {
   isValid: (value): value is string =>
@@ -66,7 +71,7 @@ export function validatePoint(record: JsonRecord, sequence: number): Point {
     createdAt: checkField(record.createdAt, 'createdAt', TIMESTAMP),
     updatedAt: checkField(record.updatedAt, 'updatedAt', TIMESTAMP),
   };
-  const { note, extra, speedLimitKmh, directionDeg, isBidirectional } = record;
+  const { note, extra, speedLimitKmh, directionDeg, isBidirectional, listValues } = record;
   if (isPresent(note)) point.note = checkField(note, 'note', TEXT);
   if (isPresent(extra)) point.extra = checkField(extra, 'extra', TEXT);
   if (isPresent(speedLimitKmh)) {
@@ -78,7 +83,17 @@ export function validatePoint(record: JsonRecord, sequence: number): Point {
   if (isPresent(isBidirectional)) {
     point.isBidirectional = checkField(isBidirectional, 'isBidirectional', BOOLEAN);
   }
+  if (isPresent(listValues)) {
+    point.listValues = validateListValues(checkField(listValues, 'listValues', OBJECT), record);
+  }
   return point;
+}
+
+/** Each value must be valid in its field of the point. */
+function validateListValues(values: JsonRecord, pointRecord: JsonRecord): ListValues {
+  const listPoint = validatePoint({ ...pointRecord, ...values, listValues: undefined }, 0);
+  const fields = LIST_FIELDS.filter((field) => values[field] !== undefined);
+  return Object.fromEntries(fields.map((field) => [field, listPoint[field] ?? null]));
 }
 
 /** An absent setting takes its default, as do a sound and an icon that this release lacks. */

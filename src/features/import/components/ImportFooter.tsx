@@ -47,14 +47,23 @@ export function ImportFooter(): ReactElement {
 
 function SummaryActions(): ReactElement {
   const navigation = useNavigation();
+  const { search } = useServices();
+  const changeSet = useImportState((state) => state.summary?.changeSet);
   const hasCompletedOnboarding = useSetting('hasCompletedOnboarding');
   // A file that launched the app for the first time opens above the first-run pages.
   if (!hasCompletedOnboarding) {
     return <ActionButton label="Continue setup" onPress={() => navigation.goBack()} />;
   }
 
-  function openTab(screen: 'List' | 'Map' | 'Radar'): void {
-    navigation.navigate('Tabs', { screen }, { pop: true });
+  function showList(): void {
+    // An earlier search could hide every imported point.
+    search.setQuery('');
+    navigation.navigate('Tabs', { screen: 'List' });
+  }
+
+  function showMap(): void {
+    const fitPointIds = changeSet?.points.after.map(({ id }) => id);
+    navigation.navigate('Tabs', { screen: 'Map', params: { fitPointIds } });
   }
 
   return (
@@ -64,18 +73,22 @@ function SummaryActions(): ReactElement {
           label="Show list"
           icon="format-list-bulleted"
           variant="tonal"
-          onPress={() => openTab('List')}
+          onPress={showList}
           style={styles.secondaryAction}
         />
         <ActionButton
           label="Show map"
           icon="map"
           variant="tonal"
-          onPress={() => openTab('Map')}
+          onPress={showMap}
           style={styles.secondaryAction}
         />
       </View>
-      <ActionButton label="Open radar" icon="radar" onPress={() => openTab('Radar')} />
+      <ActionButton
+        label="Open radar"
+        icon="radar"
+        onPress={() => navigation.navigate('Tabs', { screen: 'Radar' })}
+      />
     </>
   );
 }

@@ -16,6 +16,9 @@ export function PreviewNotices({ preview, onChooseRegion }: PreviewNoticesProps)
   const { importer } = useServices();
   const { plan, result, earlierImport, pointCount } = preview;
   const { region } = preview.choices;
+  // A list that was cut to one country is an update again once the file is cut to it too.
+  const offersRegion =
+    !region && plan.counts.overLimit === 0 && plan.counts.added > plan.counts.unchanged;
   return (
     <>
       {result.pointCount === 0 && (
@@ -47,6 +50,7 @@ export function PreviewNotices({ preview, onChooseRegion }: PreviewNoticesProps)
               : `${plan.targetCategory.name} already has points from this list`
           }
           message={describeCounts(plan.counts)}
+          actions={offersRegion ? [{ label: 'Choose region', onPress: onChooseRegion }] : []}
         />
       )}
       {plan.counts.overLimit > 0 && (
