@@ -45,7 +45,7 @@ export class SpatialGrid<TItem extends Coordinates> {
     // A large box has more cell positions than the grid has occupied cells: scan those instead.
     if ((lastRow - firstRow + 1) * columnCount > this.cells.size) {
       this.cells.forEach((cell, key) => {
-        const row = Math.floor(key / COLUMN_COUNT);
+        const row = (key / COLUMN_COUNT) | 0;
         const columnOffset = (key + COLUMN_COUNT - firstColumn) % COLUMN_COUNT;
         if (row >= firstRow && row <= lastRow && columnOffset < columnCount) foundCells.push(cell);
       });
@@ -80,12 +80,13 @@ export class SpatialGrid<TItem extends Coordinates> {
   }
 }
 
+// The operands are not negative, so `| 0` rounds down, without a native call for each point.
 function getRow(lat: number): number {
-  return Math.floor((lat + 90) * CELLS_PER_DEGREE);
+  return ((lat + 90) * CELLS_PER_DEGREE) | 0;
 }
 
 function getColumn(lon: number): number {
-  return Math.floor((lon + 180) * CELLS_PER_DEGREE);
+  return ((lon + 180) * CELLS_PER_DEGREE) | 0;
 }
 
 function getCellKey({ lat, lon }: Coordinates): number {

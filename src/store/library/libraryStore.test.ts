@@ -1,3 +1,4 @@
+import * as fc from 'fast-check';
 import { createTestPoint } from '../../../test/helpers/createTestPoint';
 import { UNCATEGORISED } from '../../domain/model/category';
 import { createPointChangeSet, NO_CHANGES, type ChangeSet } from '../../domain/model/changeSet';
@@ -109,4 +110,51 @@ describe('a conflict', () => {
     expect(library.apply(changeSet)).toBe('conflict');
     expect(library.getState()).toBe(stateBefore);
   });
+});
+
+test('the indexes agree with a plain list after changes of any size, and after their undo', async () => {
+  const change = fc.record({
+    deletedPercentage: fc.constantFrom(0, 3, 50, 100),
+    updatedPercentage: fc.constantFrom(0, 3, 50, 100),
+    addedCount: fc.nat(60),
+  });
+
+  function expectContent(library: LibraryStore, expected: readonly Point[]): void {
+    const gridPoints = library.getGrid().findInBounds({ s: -90, w: -180, n: 90, e: 180 });
+    expect(library.getPoints()).toEqual(expected);
+    expect(gridPoints.sort((a, b) => a.sequence - b.sequence)).toEqual(expected);
+    expect(expected.map(({ id }) => library.getPoint(id))).toEqual(expected);
+    expect(library.getState().pointCount).toBe(expected.length);
+    expect(library.getCategoryPointCount(CAMERAS.id)).toBe(
+      expected.filter(({ categoryId }) => categoryId === CAMERAS.id).length,
+    );
+  }
+
+  await fc.assert(
+    fc.property(fc.array(change, { maxLength: 6 }), (changes) => {
+      const library = createLibrary([], 1000);
+      const history: (readonly Point[])[] = [];
+      let points: readonly Point[] = [];
+      for (const { deletedPercentage, updatedPercentage, addedCount } of changes) {
+        const deleted = points.filter((_, index) => (index * 37) % 100 < deletedPercentage);
+        const kept = points.filter((point) => !deleted.includes(point));
+        const outdated = kept.filter((_, index) => (index * 41) % 100 < updatedPercentage);
+        const after = [
+          ...outdated.map((point) => ({ ...point, lat: point.lat - 1, categoryId: CAMERAS.id })),
+          ...Array.from({ length: addedCount }, () =>
+            createTestPoint({}, library.reserveSequences(100)),
+          ),
+        ];
+        library.apply(createPointChangeSet('edit', { before: [...outdated, ...deleted], after }));
+        history.unshift(points);
+        points = [...kept.filter((point) => !outdated.includes(point)), ...after];
+        points = [...points].sort((a, b) => a.sequence - b.sequence);
+        expectContent(library, points);
+      }
+      for (const earlierPoints of history) {
+        library.undo();
+        expectContent(library, earlierPoints);
+      }
+    }),
+  );
 });
