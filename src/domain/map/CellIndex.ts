@@ -38,10 +38,11 @@ export class CellIndex {
   private getCoarseLevel(z: number): Map<number, Cell> {
     let cells = this.coarseLevels.get(z);
     if (!cells) {
-      cells =
-        z === COARSE_LEVEL
-          ? groupGridCells(this.grid.findCells(WORLD))
-          : groupIntoLevel(this.getCoarseLevel(COARSE_LEVEL), z);
+      // A finer level has fewer cells to visit than the grid, but is not worth computing for that.
+      const finerLevel = this.coarseLevels.get(z + 1);
+      cells = finerLevel
+        ? groupIntoLevel(finerLevel, z)
+        : groupGridCells(this.grid.findCells(WORLD), z);
       this.coarseLevels.set(z, cells);
     }
     return cells;
@@ -101,8 +102,8 @@ function collectPoints(
 }
 
 /** Counts each grid cell as a whole at its first point, without visiting its other points. */
-function groupGridCells(gridCells: readonly (readonly Point[])[]): Map<number, Cell> {
-  const sideCount = 2 ** COARSE_LEVEL;
+function groupGridCells(gridCells: readonly (readonly Point[])[], z: number): Map<number, Cell> {
+  const sideCount = 2 ** z;
   const cells = new Map<number, Cell>();
   for (const points of gridCells) {
     const firstPoint = points[0];
@@ -111,7 +112,7 @@ function groupGridCells(gridCells: readonly (readonly Point[])[]): Map<number, C
     // The factor keeps the world's last edge inside the last square; `| 0` also rounds -0.x to 0.
     const x = (projectLongitude(lon) * (sideCount - 1e-9)) | 0;
     const y = (projectLatitude(lat) * (sideCount - 1e-9)) | 0;
-    const cell = cells.get(y * sideCount + x) ?? addCell(cells, { z: COARSE_LEVEL, x, y });
+    const cell = cells.get(y * sideCount + x) ?? addCell(cells, { z, x, y });
     cell.pointGroups.push(points);
     cell.count += points.length;
     cell.latSum += lat * points.length;

@@ -1,4 +1,4 @@
-import { isInBounds, type Bounds } from '../geo/bounds';
+import type { Bounds } from '../geo/bounds';
 import type { Coordinates } from '../geo/coordinates';
 import { forEachBatch, scaleProgress, type Job } from '../jobs/job';
 import type { Region } from './region';
@@ -48,10 +48,17 @@ function countInBounds(cells: DegreeCells, bounds: Bounds): number {
       const cell = cells.get(getCellKey(lat, lon));
       if (!cell) continue;
       const isCellInside = lat >= s && lat + 1 <= n && lon >= w && lon + 1 <= e;
-      count += isCellInside
-        ? cell.length
-        : cell.filter((point) => isInBounds(point, bounds)).length;
+      count += isCellInside ? cell.length : countCellPoints(cell, bounds);
     }
+  }
+  return count;
+}
+
+/** Requires `w <= e`. The comparison is inline, because it runs for millions of points. */
+function countCellPoints(cell: readonly Coordinates[], { s, w, n, e }: Bounds): number {
+  let count = 0;
+  for (const { lat, lon } of cell) {
+    if (lat >= s && lat <= n && lon >= w && lon <= e) count++;
   }
   return count;
 }
