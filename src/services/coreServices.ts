@@ -27,7 +27,7 @@ export function createCoreServices(adapters: PlatformAdapters): CoreServices {
   const settings = createSettingsStore(adapters.device.localeUnits);
   const library = createLibraryStore(() => POINT_LIMIT_BY_TIER[settings.getState().tier]);
   const stores = { library, settings, drive: createDriveStore(), snackbar: createSnackbarStore() };
-  const changes = createChangeCommitter(stores);
+  const changes = createChangeCommitter(stores, adapters.clock);
   return {
     ...stores,
     adapters,

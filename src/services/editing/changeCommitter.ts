@@ -1,21 +1,38 @@
 import type { ChangeSet } from '../../domain/model/changeSet';
 import { formatInteger } from '../../domain/text/format';
+import type { Clock } from '../../platform/Clock';
 import type { ApplyResult } from '../../store/library/libraryStore';
 import type { SnackbarMessage } from '../../store/snackbarStore';
 import type { Stores } from '../coreServices';
+
+/** Restoring this many points blocks for longer than a slice. */
+const SLOW_RESTORE_POINT_COUNT = 20_000;
 
 /** Applies changes for the user: a refusal is explained in the snackbar and returns false. */
 export interface ChangeCommitter {
   /** Shows `confirmation`, when given, in the snackbar with Undo. */
   commit(changeSet: ChangeSet, confirmation?: SnackbarMessage): boolean;
+  /** One that restores many points says so in the snackbar, returns true, and applies afterwards. */
   undo(): boolean;
   redo(): boolean;
 }
 
-export function createChangeCommitter({ library, settings, snackbar }: Stores): ChangeCommitter {
+interface HistoryStep {
+  readonly apply: () => ApplyResult | undefined;
+  readonly restoredCount: number;
+  readonly busyText: string;
+  readonly doneText: string;
+}
+
+export function createChangeCommitter(
+  { library, settings, snackbar }: Stores,
+  clock: Clock,
+): ChangeCommitter {
+  let isRestorePending = false;
+
   function describeRefusal(result: Exclude<ApplyResult, 'applied'>): SnackbarMessage {
     if (result === 'loading') return { text: 'Your points are still loading. Try again shortly.' };
-    if (result === 'conflict') return { text: 'Your points changed meanwhile. Please try again.' };
+    if (result === 'conflict') return { text: 'Your points changed meanwhile. Try again.' };
     const limit = formatInteger(library.getPointLimit());
     return settings.getState().tier === 'free'
       ? { text: `The free version holds ${limit} points.`, offersUpgrade: true }
@@ -25,6 +42,25 @@ export function createChangeCommitter({ library, settings, snackbar }: Stores): 
   function reportResult(result: ApplyResult | undefined): boolean {
     if (result && result !== 'applied') snackbar.show(describeRefusal(result));
     return result === 'applied';
+  }
+
+  function stepHistory(step: HistoryStep): boolean {
+    if (isRestorePending) return false;
+    snackbar.dismiss();
+    if (step.restoredCount < SLOW_RESTORE_POINT_COUNT) return reportResult(step.apply());
+    void stepHistoryAfterPaint(step);
+    return true;
+  }
+
+  async function stepHistoryAfterPaint({ apply, busyText, doneText }: HistoryStep): Promise<void> {
+    const { revision } = library.getState();
+    isRestorePending = true;
+    snackbar.show({ text: busyText });
+    await clock.yieldToEventLoop();
+    isRestorePending = false;
+    snackbar.dismiss();
+    const isApplied = reportResult(library.getState().revision === revision ? apply() : 'conflict');
+    if (isApplied && !snackbar.getState().message) snackbar.show({ text: doneText });
   }
 
   return {
@@ -40,12 +76,26 @@ export function createChangeCommitter({ library, settings, snackbar }: Stores): 
       return isApplied;
     },
     undo() {
-      snackbar.dismiss();
-      return reportResult(library.undo());
+      const { undoStack } = library.getState();
+      const entry = undoStack[undoStack.length - 1];
+      if (!entry) return false;
+      return stepHistory({
+        apply: library.undo,
+        restoredCount: entry.points.before.length,
+        busyText: `Undoing ${entry.label}…`,
+        doneText: `Undone: ${entry.label}`,
+      });
     },
     redo() {
-      snackbar.dismiss();
-      return reportResult(library.redo());
+      const { redoStack } = library.getState();
+      const entry = redoStack[redoStack.length - 1];
+      if (!entry) return false;
+      return stepHistory({
+        apply: library.redo,
+        restoredCount: entry.points.after.length,
+        busyText: `Redoing ${entry.label}…`,
+        doneText: `Redone: ${entry.label}`,
+      });
     },
   };
 }

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { addCategory, addPoints } from '../../../dev/sampleData/addPoints';
 import { generateCameras } from '../../../dev/sampleData/generateCameras';
-import { createTestStandIns } from '../../../test/helpers/startServices';
+import { createTestStandIns, flushPromises } from '../../../test/helpers/startServices';
 import { UNCATEGORISED } from '../../domain/model/category';
 import { createPointChangeSet } from '../../domain/model/changeSet';
 import { createCoreServices, type CoreServices } from '../coreServices';
@@ -109,5 +109,53 @@ test('an addition past the free limit is explained, with an offer to upgrade', (
   expect(services.snackbar.getState().message).toEqual({
     text: 'The free version holds 500 points.',
     offersUpgrade: true,
+  });
+});
+
+describe('an undo that restores many points', () => {
+  const POINT_COUNT = 20_000;
+
+  function deleteAllPoints(): CoreServices {
+    const services = createLibraryServices(0);
+    services.settings.setState({ tier: 'full' });
+    addPoints(services, generateCameras(POINT_COUNT));
+    services.pointEditor.delete(services.library.getPoints());
+    return services;
+  }
+
+  test('says so before it starts', () => {
+    const { changes, library, snackbar } = deleteAllPoints();
+
+    changes.undo();
+
+    expect(snackbar.getState().message).toEqual({ text: 'Undoing delete…' });
+    expect(library.getState().pointCount).toBe(0);
+  });
+
+  test('confirms when it has ended', async () => {
+    const { changes, library, snackbar } = deleteAllPoints();
+
+    changes.undo();
+    await flushPromises();
+
+    expect(snackbar.getState().message).toEqual({ text: 'Undone: delete' });
+    expect(library.getState().pointCount).toBe(POINT_COUNT);
+  });
+
+  test('ignores a second tap meanwhile', () => {
+    const { changes } = deleteAllPoints();
+    changes.undo();
+
+    expect(changes.undo()).toBe(false);
+  });
+
+  test('does not undo a change that was made meanwhile', async () => {
+    const services = deleteAllPoints();
+
+    services.changes.undo();
+    addPoint(services);
+    await flushPromises();
+
+    expect(services.library.getState().pointCount).toBe(1);
   });
 });
