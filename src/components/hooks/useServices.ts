@@ -1,4 +1,5 @@
-import { createContext, useContext } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { createContext, useCallback, useContext, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 import type { Settings } from '../../domain/model/settings';
 import type { Services } from '../../services/createServices';
@@ -21,7 +22,29 @@ export function useLibrary<TValue>(selector: (state: LibraryState) => TValue): T
   return useStore(useServices().library, selector);
 }
 
-/** Select the displayed value, not the fix, so that a fix re-renders only what it changes. */
+/**
+ * Select the displayed value, not the fix, so that a fix re-renders only what it changes. A hidden
+ * screen, and every screen in the background, ignores changes until it is visible again.
+ */
 export function useDrive<TValue>(selector: (state: DriveState) => TValue): TValue {
-  return useStore(useServices().drive, selector);
+  const { drive, adapters } = useServices();
+  const { lifecycle } = adapters;
+  // Undefined above the screens, as in the alert banner.
+  const navigation = useContext(NavigationContext);
+
+  const subscribeWhileVisible = useCallback(
+    (onChange: () => void) => {
+      function notifyIfVisible(): void {
+        if (lifecycle.isInForeground() && (navigation?.isFocused() ?? true)) onChange();
+      }
+      const cleanups = [
+        drive.subscribe(notifyIfVisible),
+        lifecycle.subscribe(notifyIfVisible),
+        navigation?.addListener('focus', notifyIfVisible),
+      ];
+      return () => cleanups.forEach((cleanup) => cleanup?.());
+    },
+    [drive, lifecycle, navigation],
+  );
+  return useSyncExternalStore(subscribeWhileVisible, () => selector(drive.getState()));
 }

@@ -2,11 +2,11 @@ import { isInCone, matchesTravelDirection } from '../../domain/alerts/alertGeome
 import {
   computeAngleDifferenceDeg,
   computeBearingDeg,
-  computeDistanceM,
   METERS_PER_DEGREE,
   RADIANS_PER_DEGREE,
   type Coordinates,
 } from '../../domain/geo/coordinates';
+import { findNearest } from '../../domain/geo/findNearest';
 import { CONE_DEG_BY_STRENGTH } from '../../domain/model/category';
 import type { Fix } from '../../domain/model/fix';
 import type { Point } from '../../domain/model/point';
@@ -49,14 +49,13 @@ export function selectRadarDots(
     return isInCone(category, headingDeg, computeBearingDeg(fix, point)) ? 'inCone' : 'outside';
   }
 
-  return library
-    .getGrid()
-    .findWithinRadius(fix, rangeM)
-    .filter((point) => point.enabled && library.getCategory(point.categoryId).enabled)
-    .map((point) => ({ point, distanceM: computeDistanceM(fix, point) }))
-    .sort((first, second) => second.distanceM - first.distanceM)
-    .slice(-MAX_DOT_COUNT)
-    .map(({ point }) => ({
+  return findNearest(library.getGrid(), fix, {
+    maxDistanceM: rangeM,
+    maxCount: MAX_DOT_COUNT,
+    isEligible: (point) => point.enabled && library.getCategory(point.categoryId).enabled,
+  })
+    .reverse()
+    .map(({ item: point }) => ({
       point,
       color: library.getCategory(point.categoryId).color,
       state: getDotState(point),

@@ -3,18 +3,18 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
+import { useIsVisible } from '../../../components/hooks/useIsVisible';
 import { useBackHandler } from '../../../components/hooks/useBackHandler';
 import type { ParamList, ScreenProps, TabRoutes } from '../../../components/routes';
 import { useColors } from '../../../theme/theme';
 import { MapCanvas } from '../components/MapCanvas';
 import { MapControls } from '../components/MapControls';
-import { useIsMapActive } from '../hooks/useIsMapActive';
 import { useMapSession } from '../hooks/useMapSession';
 
 export function MapScreen({ route }: ScreenProps<'Map'>): ReactElement {
   const navigation = useNavigation<BottomTabNavigationProp<ParamList<TabRoutes>, 'Map'>>();
   const colors = useColors();
-  const isActive = useIsMapActive();
+  const isActive = useIsVisible();
   const session = useMapSession(isActive, route.params);
   const isSheetOpen = useStore(session, ({ selectedPoint }) => selectedPoint !== undefined);
 

@@ -1,23 +1,26 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
-import { useLibrary, useServices, useSetting } from '../../../components/hooks/useServices';
+import {
+  useDrive,
+  useLibrary,
+  useServices,
+  useSetting,
+} from '../../../components/hooks/useServices';
 import { Icon } from '../../../components/Icon';
 import { IconTile } from '../../../components/IconTile';
 import { SpeedLimitSign } from '../../../components/SpeedLimitSign';
 import { Touchable } from '../../../components/Touchable';
+import { computeDistanceM } from '../../../domain/geo/coordinates';
 import type { Point } from '../../../domain/model/point';
-import { formatSpeed } from '../../../domain/text/units';
+import { formatDistance, formatSpeed } from '../../../domain/text/units';
 import { PAGE_PADDING, RADII, SHADOWS } from '../../../theme/metrics';
 import { useColors } from '../../../theme/theme';
-import { useDistanceText } from '../hooks/useDistanceText';
 
 interface PointRowProps {
   readonly point: Point;
   /** Undefined outside selection mode. */
   readonly isSelected?: boolean;
-  /** Whether the distance follows the fixes. */
-  readonly isLive: boolean;
   /** Moves the distance to the second line, which leaves the name more room. */
   readonly isCompact: boolean;
   readonly onPress: (point: Point) => void;
@@ -26,13 +29,15 @@ interface PointRowProps {
 
 /** The distance never shares a line with text that wraps, so a fix cannot change the height. */
 export const PointRow = memo(function PointRow(props: PointRowProps): ReactElement {
-  const { point, isSelected, isLive, isCompact, onPress, onLongPress } = props;
+  const { point, isSelected, isCompact, onPress, onLongPress } = props;
   const { name, enabled, speedLimitKmh } = point;
   const colors = useColors();
   const { library } = useServices();
   const units = useSetting('units');
   const category = useLibrary(() => library.getCategory(point.categoryId));
-  const distanceText = useDistanceText(point, isLive);
+  const distanceText = useDrive(
+    ({ fix }) => fix && formatDistance(computeDistanceM(fix, point), units),
+  );
 
   const statusText = enabled && category.enabled ? undefined : 'Alerts off';
   const limitText = speedLimitKmh ? `limit ${formatSpeed(speedLimitKmh, units)}` : undefined;

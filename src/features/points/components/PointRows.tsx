@@ -18,12 +18,11 @@ const FIXED_SCROLL_POSITION = { disabled: true };
 interface PointRowsProps {
   readonly pointList: PointList;
   readonly selection: Selection;
-  readonly isVisible: boolean;
   readonly bottomInset: number;
 }
 
 export function PointRows(props: PointRowsProps): ReactElement {
-  const { pointList, selection, isVisible, bottomInset } = props;
+  const { pointList, selection, bottomInset } = props;
   const { points, query } = useStore(pointList, (state) => state.content) ?? {};
   const { ids: selectedIds, togglePoint } = selection;
   const navigation = useNavigation();
@@ -45,13 +44,12 @@ export function PointRows(props: PointRowsProps): ReactElement {
       <PointRow
         point={item}
         isSelected={selectedIds?.has(item.id)}
-        isLive={isVisible}
         isCompact={isCompact}
         onPress={selectedIds ? togglePoint : openPoint}
         onLongPress={togglePoint}
       />
     ),
-    [isCompact, isVisible, openPoint, selectedIds, togglePoint],
+    [isCompact, openPoint, selectedIds, togglePoint],
   );
 
   return (

@@ -1,9 +1,11 @@
 import { useCallback, useMemo, useState } from 'react';
 import type { Point } from '../../../domain/model/point';
 
+type IdLookup = Pick<ReadonlySet<string>, 'has'>;
+
 export interface Selection {
-  /** Undefined outside selection mode. */
-  readonly ids?: ReadonlySet<string>;
+  /** Answers for the ids of listed points. Undefined outside selection mode. */
+  readonly ids?: IdLookup;
   /** Only points that the list shows, so that an action never reaches a hidden one. */
   readonly points: readonly Point[];
   readonly isAllSelected: boolean;
@@ -14,30 +16,51 @@ export interface Selection {
   readonly stop: () => void;
 }
 
+/** "Select all" keeps the listed array, because a set of 100,000 ids is slow to build and to copy. */
+interface SelectionState {
+  readonly basePoints: readonly Point[];
+  /** The points whose state is the opposite of what `basePoints` gives them. */
+  readonly toggledIds: ReadonlySet<string>;
+}
+
+const EMPTY_SELECTION: SelectionState = { basePoints: [], toggledIds: new Set() };
+const EVERY_ID: IdLookup = { has: () => true };
+
 export function useSelection(listedPoints: readonly Point[]): Selection {
-  const [ids, setIds] = useState<ReadonlySet<string>>();
-  const points = useMemo(
-    () => (ids?.size ? listedPoints.filter(({ id }) => ids.has(id)) : []),
-    [ids, listedPoints],
+  const [state, setState] = useState<SelectionState>();
+  const { basePoints, toggledIds } = state ?? EMPTY_SELECTION;
+  const baseIds = useMemo(
+    () => (basePoints === listedPoints ? EVERY_ID : new Set(basePoints.map(({ id }) => id))),
+    [basePoints, listedPoints],
   );
+  const ids = useMemo(
+    () => ({ has: (id: string) => baseIds.has(id) !== toggledIds.has(id) }),
+    [baseIds, toggledIds],
+  );
+  const points = useMemo(() => {
+    const isBaseCurrent = basePoints === listedPoints || basePoints.length === 0;
+    if (isBaseCurrent && toggledIds.size === 0) return basePoints;
+    return listedPoints.filter(({ id }) => ids.has(id));
+  }, [basePoints, ids, listedPoints, toggledIds]);
   const isAllSelected = points.length > 0 && points.length === listedPoints.length;
 
   const togglePoint = useCallback(({ id }: Point) => {
-    setIds((previousIds) => {
-      const nextIds = new Set(previousIds);
+    setState((previous = EMPTY_SELECTION) => {
+      const nextIds = new Set(previous.toggledIds);
       if (!nextIds.delete(id)) nextIds.add(id);
-      return nextIds;
+      return { ...previous, toggledIds: nextIds };
     });
   }, []);
-  const stop = useCallback(() => setIds(undefined), []);
+  const stop = useCallback(() => setState(undefined), []);
 
   return {
-    ids,
+    ids: state && ids,
     points,
     isAllSelected,
-    start: () => setIds(new Set()),
+    start: () => setState(EMPTY_SELECTION),
     togglePoint,
-    toggleAll: () => setIds(new Set(isAllSelected ? [] : listedPoints.map(({ id }) => id))),
+    toggleAll: () =>
+      setState({ ...EMPTY_SELECTION, basePoints: isAllSelected ? [] : listedPoints }),
     stop,
   };
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useBackHandler } from '../../../components/hooks/useBackHandler';
+import { useIsVisible } from '../../../components/hooks/useIsVisible';
 import { useLibrary } from '../../../components/hooks/useServices';
 import { useTabBarInset } from '../../../components/hooks/useTabBarInset';
 import { SkeletonRows } from '../../../components/SkeletonRows';
@@ -19,7 +20,6 @@ import { ResultActions } from '../components/ResultActions';
 import { SelectionActions } from '../components/SelectionActions';
 import { SelectionHeader } from '../components/SelectionHeader';
 import { UpdateOriginButton } from '../components/UpdateOriginButton';
-import { useIsVisible } from '../hooks/useIsVisible';
 import { usePointList } from '../hooks/usePointList';
 import { useSelection } from '../hooks/useSelection';
 
@@ -69,7 +69,6 @@ export function PointListScreen(): ReactElement {
               key={[sortOrder, origin?.lat, origin?.lon].join()}
               pointList={pointList}
               selection={selection}
-              isVisible={isVisible}
               bottomInset={controlsInset + CONTROL_INSET}
             />
           ) : (
