@@ -3,7 +3,14 @@ import type { PointCollector, PointEntry } from '../PointCollector';
 import type { ReaderResult } from '../types';
 import { getChildText, readXmlItems, type XmlElement } from './xmlElements';
 
-const WAYPOINTS = { itemName: 'wpt', childNames: ['name', 'desc', 'cmt'], omittedNames: [] };
+const WAYPOINTS = {
+  itemName: 'wpt',
+  parentNameByFieldName: new Map([
+    ['name', 'wpt'],
+    ['desc', 'wpt'],
+    ['cmt', 'wpt'],
+  ]),
+};
 
 export function* readGpx(text: string, collector: PointCollector): Job<ReaderResult> {
   let row = 0;

@@ -3,12 +3,16 @@ import { parseDecimal } from '../../text/parseDecimal';
 import type { PointCollector, PointEntry } from '../PointCollector';
 import type { ReaderResult } from '../types';
 import { createExtendedDataReader } from './readExtendedData';
-import { findChildren, getChildText, readXmlItems, type XmlElement } from './xmlElements';
+import { findChildren, getChildText, getText, readXmlItems, type XmlElement } from './xmlElements';
 
 const PLACEMARKS = {
   itemName: 'Placemark',
-  childNames: ['name', 'description', 'Point', 'MultiGeometry', 'ExtendedData'],
-  omittedNames: ['LineString', 'LinearRing', 'Polygon', 'Track'],
+  parentNameByFieldName: new Map([
+    ['name', 'Placemark'],
+    ['description', 'Placemark'],
+    ['ExtendedData', 'Placemark'],
+    ['coordinates', 'Point'],
+  ]),
 };
 
 type Position = Pick<PointEntry, 'lon' | 'lat'>;
@@ -19,7 +23,7 @@ export function* readKml(text: string, collector: PointCollector): Job<ReaderRes
 
   const readPlacemark = (placemark: XmlElement): void => {
     row++;
-    const position = selectPosition(findPositions(placemark));
+    const position = selectPosition(findChildren(placemark, 'coordinates').map(readPosition));
     if (!position) {
       collector.skipRow(row, 'placemark without a point');
       return;
@@ -38,12 +42,6 @@ export function* readKml(text: string, collector: PointCollector): Job<ReaderRes
   return { emptyReason: describeEmptyFile(outerNames) };
 }
 
-function findPositions(parent: XmlElement): Position[] {
-  const positions = findChildren(parent, 'Point').map(readPosition);
-  const groups = findChildren(parent, 'MultiGeometry');
-  return groups.length === 0 ? positions : positions.concat(groups.flatMap(findPositions));
-}
-
 /** Returns the first valid position, or else the first, so that its fault is reported. */
 function selectPosition(positions: readonly Position[]): Position | undefined {
   return (positions.length > 1 ? positions.find(isValidPosition) : undefined) ?? positions[0];
@@ -56,8 +54,8 @@ function isValidPosition({ lon, lat }: Position): boolean {
 }
 
 /** Reads the first `lon,lat[,altitude]` tuple; real files put spaces around its commas. */
-function readPosition(point: XmlElement): Position {
-  const text = getChildText(point, 'coordinates');
+function readPosition(coordinates: XmlElement): Position {
+  const text = getText(coordinates);
   const values = /\s/.test(text) ? text.split(',').map(trimText).join(',').split(/\s/)[0] : text;
   const parts = (values ?? '').split(',');
   // More than three values are decimal commas: `11,5,48,1` is not longitude 11, latitude 5.

@@ -1,8 +1,10 @@
 import { XMLParser } from 'fast-xml-parser';
 import type { Job } from '../../jobs/job';
 import { UserFacingError } from '../../model/UserFacingError';
-import { XmlSplitter, type XmlSelection } from './XmlSplitter';
+import { XmlItemCollector, type RawXmlItem, type XmlSelection } from './XmlItemCollector';
+import { XmlScanner } from './XmlScanner';
 
+const CHUNK_LENGTH = 8192;
 const TEXT_KEY = '#text';
 const ATTRIBUTES_KEY = ':@';
 
@@ -14,6 +16,7 @@ export interface XmlElement {
   readonly prefix: string;
   readonly attributes?: Readonly<Record<string, string | undefined>>;
   readonly children: readonly XmlNode[];
+  plainTexts?: RawXmlItem['plainTexts'];
 }
 
 const parser = new XMLParser({
@@ -38,20 +41,25 @@ export function* readXmlItems(
   selection: XmlSelection,
   onItems: (items: XmlElement[]) => void,
 ): Job<ReadonlySet<string>> {
-  const splitter = new XmlSplitter(text, selection);
-  while (splitter.index < text.length) {
-    const fragment = splitter.readFragment();
-    if (fragment !== '') onItems(parseFragment(fragment, selection.itemName));
-    yield splitter.index / text.length;
+  const collector = new XmlItemCollector(text, selection);
+  const scanner = new XmlScanner(text, collector);
+  while (scanner.index < text.length) {
+    scanner.scanText(CHUNK_LENGTH);
+    const items = collector.items.splice(0);
+    if (items.length > 0) onItems(parseItems(items, selection.itemName));
+    yield scanner.index / text.length;
   }
-  return splitter.outerNames;
+  return collector.outerNames;
 }
 
-function parseFragment(fragment: string, itemName: string): XmlElement[] {
+function parseItems(items: readonly RawXmlItem[], itemName: string): XmlElement[] {
   try {
-    return (parser.parse(fragment) as XmlNode[]).map((node) => {
+    const nodes = parser.parse(items.map(({ xml }) => xml).join('')) as XmlNode[];
+    return nodes.map((node, index) => {
       const tagName = getTagName(node);
-      return createElement(node, tagName, tagName.slice(0, -itemName.length));
+      const element = createElement(node, tagName, tagName.slice(0, -itemName.length));
+      element.plainTexts = items[index]?.plainTexts;
+      return element;
     });
   } catch {
     throw new UserFacingError(`This file is damaged: a <${itemName}> holds invalid XML.`);
@@ -81,6 +89,8 @@ export function findChildren(parent: XmlElement, localName: string): XmlElement[
 /** Returns the trimmed text of the first such child, or the empty string. */
 export function getChildText(parent: XmlElement, localName: string): string {
   const tagName = parent.prefix + localName;
+  const plainText = parent.plainTexts?.get(tagName);
+  if (plainText !== undefined) return plainText.trim();
   for (const node of parent.children) {
     const children = node[tagName];
     if (children !== undefined) return joinText(children as XmlNode[]).trim();
