@@ -1,7 +1,7 @@
 export interface Clock {
   /** Epoch milliseconds. */
   now(): number;
-  /** Returns a function that cancels the timer. Timers do not fire in the Android background. */
+  /** Returns a function that cancels the timer. It is late while a locked Android phone sleeps. */
   startTimer(callback: () => void, delayMs: number): () => void;
   /** Resolves in a later macrotask, after input and rendering have had a turn. */
   yieldToEventLoop(): Promise<void>;

@@ -1,6 +1,6 @@
 import type { Clock } from '../platform/Clock';
 
-/** Uses only JavaScript timers, so every entry point that runs in real time shares it. */
+/** Real time on JavaScript's own timers. */
 export const systemClock: Clock = {
   now: () => Date.now(),
   startTimer(callback, delayMs) {
@@ -9,6 +9,5 @@ export const systemClock: Clock = {
       clearTimeout(timer);
     };
   },
-  // React Native's `setImmediate` is a microtask, which would yield nothing.
   yieldToEventLoop: () => new Promise((resolve) => setTimeout(resolve, 0)),
 };

@@ -1,6 +1,5 @@
 import { uuid } from 'expo';
 import { Platform } from 'react-native';
-import { systemClock } from '../../services/systemClock';
 import type { AppLifecycle } from '../AppLifecycle';
 import type { Clock } from '../Clock';
 import type { PlatformAdapters } from '../PlatformAdapters';
@@ -8,6 +7,7 @@ import { createPlaceholderAdSlot } from './ads/placeholderAdSlot';
 import { createAudioOutput } from './audio/audioOutput';
 import { createNativeSoundPlayer } from './audio/nativeSoundPlayer';
 import { createNativeSpeech } from './audio/nativeSpeech';
+import { loadSpeechEngine } from './audio/speechEngine';
 import { createNativeBilling } from './billing/nativeBilling';
 import { createNativeFileAccess } from './files/nativeFileAccess';
 import { createAndroidBackgroundService } from './location/androidBackgroundService';
@@ -15,6 +15,7 @@ import { createAndroidLocationSource } from './location/androidLocationSource';
 import { createIosLocation } from './location/iosLocation';
 import { createNativeMapPlatform } from './map/nativeMapPlatform';
 import { createNativeDatabases } from './storage/nativeDatabases';
+import { createNativeClock } from './system/nativeClock';
 import { getNativeDeviceInfo } from './system/nativeDeviceInfo';
 import { createNativeLifecycle } from './system/nativeLifecycle';
 import { createNativeNetworkMonitor } from './system/nativeNetworkMonitor';
@@ -27,7 +28,7 @@ import { createNativeVibrator } from './system/nativeVibrator';
  * background task, and stops background location that an earlier process left registered.
  */
 export function createNativeAdapters(): PlatformAdapters {
-  const clock = systemClock;
+  const clock = createNativeClock();
   const lifecycle = createNativeLifecycle();
   const audioOutput = createAudioOutput(clock);
   return {
@@ -46,7 +47,7 @@ export function createNativeAdapters(): PlatformAdapters {
     notifier: createNativeNotifier(),
     permissions: nativePermissions,
     soundPlayer: createNativeSoundPlayer(audioOutput),
-    speech: createNativeSpeech(audioOutput),
+    speech: createNativeSpeech(loadSpeechEngine(), audioOutput),
     vibrator: createNativeVibrator(lifecycle),
   };
 }

@@ -1,11 +1,8 @@
-import * as Speech from 'expo-speech';
 import silence from '../../../../assets/sounds/silence.wav';
 import type { SpeechSynthesizer } from '../../SpeechSynthesizer';
 import { ignoreError } from '../ignoreError';
 import type { AudioOutput } from './audioOutput';
-
-/** Android rejects a tag with a region, and would read English text in the device's language. */
-const LANGUAGE = 'en';
+import type { SpeechEngine } from './speechEngine';
 
 interface Utterance {
   readonly stopSilence: () => void;
@@ -13,22 +10,22 @@ interface Utterance {
 
 /**
  * The speech engine does not duck other apps, so a silent clip plays beside each utterance. The
- * end of the clip is also the utterance's timeout, which works in the Android background.
+ * end of the clip is also the utterance's timeout.
  */
-export function createNativeSpeech(output: AudioOutput): SpeechSynthesizer {
+export function createNativeSpeech(engine: SpeechEngine, output: AudioOutput): SpeechSynthesizer {
   let currentUtterance: Utterance | undefined;
 
   function stop(): void {
     if (!currentUtterance) return;
     currentUtterance.stopSilence();
     currentUtterance = undefined;
-    Speech.stop().catch(ignoreError);
+    engine.stop().catch(ignoreError);
   }
 
   return {
     stop,
     prepare() {
-      Speech.getAvailableVoicesAsync().catch(ignoreError);
+      engine.prepare().catch(ignoreError);
     },
     speak(text, onEnd) {
       const utterance: Utterance = {
@@ -48,12 +45,7 @@ export function createNativeSpeech(output: AudioOutput): SpeechSynthesizer {
 
       stop();
       currentUtterance = utterance;
-      Speech.speak(text, {
-        language: LANGUAGE,
-        onDone: endUtterance,
-        onStopped: endUtterance,
-        onError: endUtterance,
-      });
+      engine.speak(text).then(endUtterance, endUtterance);
     },
   };
 }
