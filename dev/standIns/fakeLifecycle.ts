@@ -14,6 +14,7 @@ export function createFakeLifecycle(): FakeLifecycle {
     isInForeground: () => isInForeground,
     subscribe: emitter.subscribe,
     hideSplashScreen: () => undefined,
+    setColorScheme: () => undefined,
     keepScreenAwake() {
       keepAwakeCount++;
       return () => keepAwakeCount--;

@@ -1,3 +1,5 @@
+import type { ThemePreference } from '../domain/model/settings';
+
 export interface AppLifecycle {
   /** True while the app is visible, also behind a system prompt. */
   isInForeground(): boolean;
@@ -6,4 +8,6 @@ export interface AppLifecycle {
   /** Keeps the screen on until the returned function is called. */
   keepScreenAwake(): () => void;
   hideSplashScreen(): void;
+  /** Themes what the system draws for the app: the keyboard, pickers and the share sheet. */
+  setColorScheme(scheme: ThemePreference): void;
 }

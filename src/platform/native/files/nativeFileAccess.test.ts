@@ -2,6 +2,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Linking, Platform } from 'react-native';
+import { installFakeAppState } from '../../../../test/helpers/fakeAppState';
 import { flushPromises } from '../../../../test/helpers/startServices';
 import { MAX_FILE_SIZE_BYTES } from '../../../domain/formats/limits';
 import type { InputFile } from '../../FileAccess';
@@ -145,6 +146,28 @@ describe('subscribeToIncomingFiles', () => {
     await flushPromises();
 
     expect(files.map(({ name }) => name)).toEqual(['a.kml']);
+  });
+
+  test('reports the file that launches a new activity in the running process', async () => {
+    const appState = installFakeAppState();
+    const files = await launchWithUrl(null);
+
+    const { uri } = createFile(`${Paths.document.uri}Inbox/a.kml`);
+    jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(uri);
+    appState.changeState('active');
+    await flushPromises();
+
+    expect(files.map(({ name }) => name)).toEqual(['a.kml']);
+  });
+
+  test('does not report the launch file again at a return to the foreground', async () => {
+    const appState = installFakeAppState();
+    const files = await launchWithUrl(createFile(`${Paths.document.uri}Inbox/a.kml`).uri);
+
+    appState.changeState('active');
+    await flushPromises();
+
+    expect(files).toHaveLength(1);
   });
 
   test('ignores a link that is not a file', async () => {

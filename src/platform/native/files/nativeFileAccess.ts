@@ -1,7 +1,8 @@
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { Linking, Platform } from 'react-native';
+import { AppState, Linking, Platform } from 'react-native';
 import type { FileAccess, InputFile, OutputFile } from '../../FileAccess';
+import { ignoreError } from '../ignoreError';
 import { openIncomingFile, pickInputFile } from './inputFiles';
 import {
   createTemporaryDirectory,
@@ -34,6 +35,7 @@ async function shareFile({ name, mimeType, textChunks }: OutputFile): Promise<vo
 
 function subscribeToIncomingFiles(listener: (file: InputFile) => void): () => void {
   let isSubscribed = true;
+  let launchUrl: string | null | undefined;
 
   async function reportUrl(url: string | null | undefined): Promise<void> {
     if (!url || !FILE_URI.test(url)) return;
@@ -42,11 +44,24 @@ function subscribeToIncomingFiles(listener: (file: InputFile) => void): () => vo
     else file.dispose();
   }
 
+  async function reportNewLaunchUrl(): Promise<void> {
+    const url = await Linking.getInitialURL();
+    if (url === launchUrl) return;
+    launchUrl = url;
+    await reportUrl(url);
+  }
+
   // Android rejects when it cannot inspect the launch intent; there is no file to report then.
-  void Linking.getInitialURL().then(reportUrl, () => undefined);
-  const subscription = Linking.addEventListener('url', ({ url }) => void reportUrl(url));
+  reportNewLaunchUrl().catch(ignoreError);
+  const subscriptions = [
+    Linking.addEventListener('url', ({ url }) => void reportUrl(url)),
+    // Android sends no `url` event when it launches a new activity in the running process.
+    AppState.addEventListener('change', (state) => {
+      if (state === 'active') reportNewLaunchUrl().catch(ignoreError);
+    }),
+  ];
   return () => {
     isSubscribed = false;
-    subscription.remove();
+    for (const subscription of subscriptions) subscription.remove();
   };
 }

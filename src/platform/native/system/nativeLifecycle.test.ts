@@ -1,6 +1,6 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import * as SplashScreen from 'expo-splash-screen';
-import { Platform } from 'react-native';
+import { Appearance, Platform } from 'react-native';
 import { installFakeAppState, type FakeAppState } from '../../../../test/helpers/fakeAppState';
 import type { AppLifecycle } from '../../AppLifecycle';
 import { createNativeLifecycle } from './nativeLifecycle';
@@ -58,11 +58,55 @@ test('reports the foreground when the notification shade closes, on Android only
   expect(changes).toEqual(Platform.OS === 'android' ? [true] : []);
 });
 
-test('keeps the screen awake for the second of two callers', () => {
-  const allowSleep = lifecycle.keepScreenAwake();
-  lifecycle.keepScreenAwake();
-  allowSleep();
-  const [firstCall, secondCall] = jest.mocked(activateKeepAwakeAsync).mock.calls;
-  expect(secondCall).not.toEqual(firstCall);
-  expect(jest.mocked(deactivateKeepAwake).mock.calls).toEqual([firstCall]);
+test.each([
+  ['dark', 'dark'],
+  ['system', 'auto'],
+] as const)('applies the theme %s to native views as %s', (theme, expected) => {
+  const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+  lifecycle.setColorScheme(theme);
+  expect(setColorScheme).toHaveBeenCalledWith(expected);
+});
+
+describe('keepScreenAwake', () => {
+  // The behaviour of ExpoKeepAwakeManager.kt.
+  const tags = new Set<string | undefined>();
+  let activity: { isKeptAwake: boolean } | undefined;
+
+  beforeEach(() => {
+    tags.clear();
+    activity = { isKeptAwake: false };
+    jest.mocked(activateKeepAwakeAsync).mockImplementation((tag) => {
+      if (activity && tags.size === 0) activity.isKeptAwake = true;
+      tags.add(tag);
+      return Promise.resolve();
+    });
+    jest.mocked(deactivateKeepAwake).mockImplementation((tag) => {
+      if (!activity) return Promise.reject(new Error('The activity is no longer available'));
+      if (tags.delete(tag) && tags.size === 0) activity.isKeptAwake = false;
+      return Promise.resolve();
+    });
+  });
+
+  test('ends with its only caller', () => {
+    lifecycle.keepScreenAwake()();
+    expect(activity?.isKeptAwake).toBe(false);
+  });
+
+  test('continues for the second of two callers', () => {
+    const allowSleep = lifecycle.keepScreenAwake();
+    lifecycle.keepScreenAwake();
+    allowSleep();
+    expect(activity?.isKeptAwake).toBe(true);
+  });
+
+  test('works in a new activity after the previous one was destroyed while kept awake', () => {
+    const allowSleep = lifecycle.keepScreenAwake();
+    activity = undefined;
+    allowSleep();
+    activity = { isKeptAwake: false };
+
+    lifecycle.keepScreenAwake();
+
+    expect(activity.isKeptAwake).toBe(true);
+  });
 });

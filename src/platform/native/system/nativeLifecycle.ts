@@ -1,9 +1,11 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import * as SplashScreen from 'expo-splash-screen';
-import { AppState, Platform } from 'react-native';
+import { Appearance, AppState, Platform } from 'react-native';
 import { createEmitter } from '../../../store/emitter';
 import type { AppLifecycle } from '../../AppLifecycle';
 import { ignoreError } from '../ignoreError';
+
+const KEEP_AWAKE_TAG = 'driving-screen';
 
 /** Call before the first render: it keeps the splash screen until `hideSplashScreen`. */
 export function createNativeLifecycle(): AppLifecycle {
@@ -27,13 +29,21 @@ export function createNativeLifecycle(): AppLifecycle {
     isInForeground: () => AppState.currentState !== 'background',
     subscribe: changes.subscribe,
     hideSplashScreen: () => SplashScreen.hide(),
+    setColorScheme: (scheme) => Appearance.setColorScheme(scheme === 'system' ? 'auto' : scheme),
     keepScreenAwake() {
-      // The screen stays on while any tag is active. Android rejects both calls without an activity.
-      const tag = `screen-${++keepAwakeCount}`;
-      activateKeepAwakeAsync(tag).catch(ignoreError);
+      if (keepAwakeCount++ === 0) {
+        // Android cannot release the tag of a destroyed activity, and while it holds a tag it sets
+        // no flag on the next activity's window.
+        releaseKeepAwakeTag();
+        activateKeepAwakeAsync(KEEP_AWAKE_TAG).catch(ignoreError);
+      }
       return () => {
-        deactivateKeepAwake(tag).catch(ignoreError);
+        if (--keepAwakeCount === 0) releaseKeepAwakeTag();
       };
     },
   };
+}
+
+function releaseKeepAwakeTag(): void {
+  deactivateKeepAwake(KEEP_AWAKE_TAG).catch(ignoreError);
 }
