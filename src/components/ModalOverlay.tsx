@@ -1,8 +1,10 @@
-import { useContext, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Pressable, StyleSheet } from 'react-native';
+import { useContext, useEffect, type ReactElement, type ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { ThemeContext } from '../theme/theme';
 import { useBackHandler } from './hooks/useBackHandler';
+import { useKeyboardHeight } from './hooks/useKeyboardHeight';
+import { RegisterModalContext } from './ModalHost';
 
 interface ModalOverlayProps {
   readonly placement: 'bottom' | 'center';
@@ -14,15 +16,17 @@ interface ModalOverlayProps {
 /** Shows `children` over a scrim and above the keyboard. They have no screen's route context. */
 export function ModalOverlay({ placement, onClose, children }: ModalOverlayProps): ReactElement {
   const theme = useContext(ThemeContext);
+  const keyboardHeight = useKeyboardHeight();
+  const registerModal = useContext(RegisterModalContext);
+  useEffect(() => registerModal(), [registerModal]);
   useBackHandler(true, onClose);
   return (
     <Portal>
       <ThemeContext value={theme}>
-        <KeyboardAvoidingView
-          aria-modal
-          behavior="padding"
+        <View
+          collapsable={false}
           onAccessibilityEscape={onClose}
-          style={styles[placement]}
+          style={[styles[placement], { paddingBottom: keyboardHeight }]}
         >
           <Pressable
             aria-hidden
@@ -31,7 +35,7 @@ export function ModalOverlay({ placement, onClose, children }: ModalOverlayProps
             style={[StyleSheet.absoluteFill, { backgroundColor: theme.colors.scrim }]}
           />
           {children}
-        </KeyboardAvoidingView>
+        </View>
       </ThemeContext>
     </Portal>
   );

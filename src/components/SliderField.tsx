@@ -1,9 +1,11 @@
 import Slider from '@react-native-community/slider';
-import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
 import { MIN_TARGET_SIZE } from '../theme/metrics';
 import { useColors } from '../theme/theme';
 import { AppText } from './AppText';
+
+const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 interface SliderFieldProps {
   readonly label: string;
@@ -21,13 +23,20 @@ export function SliderField(props: SliderFieldProps): ReactElement {
   const { label, value, steps, formatValue, onChange, onPreview } = props;
   const colors = useColors();
   const [draggedValue, setDraggedValue] = useState<number>();
+  // A tap delivers all the events of its gesture before the next render.
+  const isSlidingRef = useRef(false);
+  const valueIndex = findNearestIndex(steps, value);
   const valueText = formatValue(draggedValue ?? value);
   const getStep = (index: number): number => steps[Math.round(index)] ?? value;
 
+  function commitStep(index: number): void {
+    if (getStep(index) !== value) onChange(getStep(index));
+  }
+
   function handleValueChange(index: number): void {
-    // A screen reader changes the value without starting or completing a gesture.
-    if (draggedValue === undefined) {
-      onChange(getStep(index));
+    // A hardware keyboard changes the value without starting or completing a gesture.
+    if (!isSlidingRef.current) {
+      commitStep(index);
       return;
     }
     setDraggedValue(getStep(index));
@@ -35,8 +44,13 @@ export function SliderField(props: SliderFieldProps): ReactElement {
   }
 
   function handleSlidingComplete(index: number): void {
+    isSlidingRef.current = false;
     setDraggedValue(undefined);
-    if (getStep(index) !== value) onChange(getStep(index));
+    commitStep(index);
+  }
+
+  function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
+    commitStep(valueIndex + (nativeEvent.actionName === 'increment' ? 1 : -1));
   }
 
   return (
@@ -47,23 +61,34 @@ export function SliderField(props: SliderFieldProps): ReactElement {
         </AppText>
         <AppText variant="button">{valueText}</AppText>
       </View>
-      <Slider
-        accessibilityLabel={label}
-        accessibilityValue={{ text: valueText }}
-        value={findNearestIndex(steps, value)}
-        minimumValue={0}
-        maximumValue={steps.length - 1}
-        step={1}
-        onSlidingStart={() => {
-          setDraggedValue(value);
-        }}
-        onValueChange={handleValueChange}
-        onSlidingComplete={handleSlidingComplete}
-        minimumTrackTintColor={colors.accent}
-        maximumTrackTintColor={colors.track}
-        thumbTintColor={colors.button}
-        style={styles.slider}
-      />
+      {/* VoiceOver cannot adjust the library's view, and iOS does not map `role="slider"`. */}
+      <View
+        accessible
+        accessibilityRole="adjustable"
+        aria-label={label}
+        aria-valuetext={valueText}
+        accessibilityActions={ACCESSIBILITY_ACTIONS}
+        onAccessibilityAction={handleAccessibilityAction}
+      >
+        <View aria-hidden>
+          <Slider
+            testID="slider"
+            value={valueIndex}
+            minimumValue={0}
+            maximumValue={steps.length - 1}
+            step={1}
+            onSlidingStart={() => {
+              isSlidingRef.current = true;
+            }}
+            onValueChange={handleValueChange}
+            onSlidingComplete={handleSlidingComplete}
+            minimumTrackTintColor={colors.accent}
+            maximumTrackTintColor={colors.track}
+            thumbTintColor={colors.button}
+            style={styles.slider}
+          />
+        </View>
+      </View>
     </View>
   );
 }

@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PAGE_PADDING } from '../theme/metrics';
 import { useColors } from '../theme/theme';
 import { AppText } from './AppText';
+import { useFocusedInputReveal } from './hooks/useFocusedInputReveal';
+import { useKeyboardHeight } from './hooks/useKeyboardHeight';
 import { SnackbarAnchor } from './SnackbarAnchor';
 import { SquareButton } from './SquareButton';
 
@@ -25,14 +27,12 @@ export function StackScreen(props: StackScreenProps): ReactElement {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
-  const bottomPadding = Math.max(insets.bottom, PAGE_PADDING);
+  const keyboardHeight = useKeyboardHeight();
+  const revealProps = useFocusedInputReveal(keyboardHeight > 0);
+  const bottomPadding = Math.max(insets.bottom - keyboardHeight, PAGE_PADDING);
   const contentBottomPadding = footer ? PAGE_PADDING : bottomPadding;
   return (
-    // Android is edge-to-edge and does not resize the window, so both platforms need the padding.
-    <KeyboardAvoidingView
-      behavior="padding"
-      style={[styles.fill, { backgroundColor: colors.page }]}
-    >
+    <View style={[styles.fill, { backgroundColor: colors.page, paddingBottom: keyboardHeight }]}>
       <View style={[styles.header, { paddingTop: insets.top + 6 }]}>
         <SquareButton
           icon="arrow-left"
@@ -50,6 +50,7 @@ export function StackScreen(props: StackScreenProps): ReactElement {
       <View style={styles.fill}>
         {isScrollable ? (
           <ScrollView
+            {...revealProps}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.content, { paddingBottom: contentBottomPadding }]}
           >
@@ -74,7 +75,7 @@ export function StackScreen(props: StackScreenProps): ReactElement {
           {footer}
         </View>
       ) : null}
-    </KeyboardAvoidingView>
+    </View>
   );
 }
 

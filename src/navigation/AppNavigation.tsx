@@ -1,8 +1,8 @@
 import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { useContext, useMemo, useState, type ReactElement } from 'react';
-import { Portal } from 'react-native-paper';
 import { useServices } from '../components/hooks/useServices';
+import { ModalHost } from '../components/ModalHost';
 import { IncomingFileListener } from '../features/import/components/IncomingFileListener';
 import { AlertOverlay } from '../features/radar/components/AlertOverlay';
 import { createNavigationTheme } from '../theme/libraryThemes';
@@ -34,9 +34,9 @@ export function AppNavigation(): ReactElement {
     >
       <StatusBar style={theme.isDark || isDrivingScreen ? 'light' : 'dark'} />
       {/* Sheets and dialogs render in this host, so the alert banner stays above them. */}
-      <Portal.Host>
+      <ModalHost>
         <StackNavigator />
-      </Portal.Host>
+      </ModalHost>
       {!isDrivingScreen && <AlertOverlay />}
       {isReady && <IncomingFileListener />}
     </NavigationContainer>

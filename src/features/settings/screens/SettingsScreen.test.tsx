@@ -1,4 +1,5 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { setSlider } from '../../../../test/helpers/formControls';
 import { openTab, pressControl, renderApp } from '../../../../test/helpers/renderApp';
 import type { PlatformAdapters } from '../../../platform/PlatformAdapters';
 import type { PdfViewProps } from '../../../platform/PdfView';
@@ -12,7 +13,7 @@ async function openSettings(adapters?: Partial<PlatformAdapters>): ReturnType<ty
 test('the slider sets the minimum speed', async () => {
   const { services } = await openSettings();
 
-  await fireEvent(screen.getByLabelText('Minimum speed'), 'slidingComplete', 4);
+  await setSlider('Minimum speed', 4);
 
   expect(services.settings.getState().minSpeedKmh).toBe(20);
 });
