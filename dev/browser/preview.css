@@ -30,8 +30,8 @@
   background: #fff;
   color: #1f2937;
   font:
-    14px/1.45 system-ui,
-    Roboto,
+    14px/1.45 Roboto,
+    system-ui,
     sans-serif;
 }
 :is(.panel, .dialog) :is(h1, h2, ol, p) {
@@ -54,8 +54,8 @@
   padding: 10px 14px;
   border: 0;
   border-radius: 10px;
-  background: #eff6ff;
-  color: #2563eb;
+  background: #e0ebfe;
+  color: #1d58db;
   font: inherit;
   font-weight: 600;
   cursor: pointer;
@@ -66,6 +66,20 @@
 }
 .panel progress {
   width: 100%;
+  height: 6px;
+  overflow: hidden;
+  border: 0;
+  border-radius: 3px;
+  appearance: none;
+  background: #e5e7eb;
+}
+.panel progress::-webkit-progress-bar {
+  background: none;
+}
+.panel progress::-webkit-progress-value {
+  background: #2563eb;
+}
+.panel input {
   accent-color: #2563eb;
 }
 .row {
@@ -78,6 +92,9 @@
 .field {
   display: grid;
   gap: 4px;
+}
+.panel h2:last-child::after {
+  content: ' · none';
 }
 .notification {
   padding: 10px 14px;

@@ -1,4 +1,5 @@
 import { registerRootComponent } from 'expo';
+import { PixelRatio } from 'react-native';
 import initSqlJs from 'sql.js';
 import { App } from '../../src/App';
 import { createServices } from '../../src/services/createServices';
@@ -22,6 +23,8 @@ import { startDrivePlayer } from './drivePlayer';
 export async function startPreview(): Promise<void> {
   const parameters = new URLSearchParams(window.location.search);
   const isBare = parameters.has('bare');
+  // A browser has no system font scale. The large-text screenshots store one for layouts to read.
+  PixelRatio.getFontScale = () => Number(sessionStorage.getItem('fontScale') ?? 1);
   const loadSqlJs = (): ReturnType<typeof initSqlJs> =>
     initSqlJs({ locateFile: () => '/sql-wasm.wasm' });
   const standIns = createStandIns(systemClock, loadSqlJs, browserPersistence);

@@ -23,7 +23,7 @@ export function ConfirmDialog(props: ConfirmDialogProps): ReactElement {
     <ModalOverlay placement="center" onClose={onClose}>
       <Card role="alertdialog" testID="confirm-dialog" style={styles.dialog}>
         <ScrollView contentContainerStyle={styles.content}>
-          <AppText variant="sectionTitle" role="heading">
+          <AppText variant="sectionTitle" role="heading" maxFontSizeMultiplier={2}>
             {title}
           </AppText>
           <AppText color="secondaryText">{message}</AppText>

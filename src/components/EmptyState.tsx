@@ -1,8 +1,9 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useContext, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Tone } from '../theme/colors';
-import { useColors } from '../theme/theme';
+import { ThemeContext } from '../theme/theme';
 import { AppText } from './AppText';
+import { useIsShortScreen } from './hooks/useIsShortScreen';
 import { Icon, type IconName } from './Icon';
 
 interface EmptyStateProps {
@@ -17,15 +18,27 @@ interface EmptyStateProps {
 /** The large centred state of a screen: empty, failed, finished or waiting for a permission. */
 export function EmptyState(props: EmptyStateProps): ReactElement {
   const { icon, title, message, tone = 'accent', children } = props;
-  const colors = useColors();
+  const { colors, isDark } = useContext(ThemeContext);
+  const iconSize = useIsShortScreen() ? 28 : 42;
   return (
     <View style={styles.container}>
-      <View style={[styles.halo, { backgroundColor: colors[`${tone}Tint`] }]}>
-        <View style={[styles.disc, { backgroundColor: colors.card }]}>
-          <Icon name={icon} size={38} color={colors[tone]} />
+      <View
+        style={[styles.halo, { padding: iconSize * 0.36, backgroundColor: colors[`${tone}Tint`] }]}
+      >
+        <View
+          style={[
+            styles.disc,
+            {
+              width: iconSize * 2,
+              height: iconSize * 2,
+              backgroundColor: isDark ? colors[`${tone}Tint`] : colors.card,
+            },
+          ]}
+        >
+          <Icon name={icon} size={iconSize} color={colors[tone]} />
         </View>
       </View>
-      <AppText variant="sectionTitle" role="heading" style={styles.text}>
+      <AppText variant="sectionTitle" role="heading" maxFontSizeMultiplier={2} style={styles.text}>
         {title}
       </AppText>
       {message !== undefined && (
@@ -33,15 +46,15 @@ export function EmptyState(props: EmptyStateProps): ReactElement {
           {message}
         </AppText>
       )}
-      <View style={styles.actions}>{children}</View>
+      {children ? <View style={styles.actions}>{children}</View> : null}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 8, padding: 12 },
-  halo: { padding: 18, borderRadius: 56, marginBottom: 10 },
-  disc: { width: 72, height: 72, borderRadius: 36, alignItems: 'center', justifyContent: 'center' },
+  halo: { borderRadius: '50%', marginBottom: 8 },
+  disc: { borderRadius: '50%', alignItems: 'center', justifyContent: 'center' },
   text: { textAlign: 'center', maxWidth: 320 },
   actions: { width: '100%', maxWidth: 320, gap: 8, marginTop: 12 },
 });

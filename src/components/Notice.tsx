@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 import type { Tone } from '../theme/colors';
 import { MIN_TARGET_SIZE, RADII } from '../theme/metrics';
 import { useColors } from '../theme/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
+
+const MIN_BODY_WIDTH = 170;
 
 export interface LabelledAction {
   readonly label: string;
@@ -17,31 +19,39 @@ interface NoticeProps {
   readonly icon: IconName;
   readonly title: string;
   readonly message?: string;
+  readonly messageLineLimit?: number;
   readonly actions?: readonly LabelledAction[];
 }
 
 /** A standing message inside a screen, with the actions that resolve it. */
-export function Notice({ tone, icon, title, message, actions = [] }: NoticeProps): ReactElement {
+export function Notice(props: NoticeProps): ReactElement {
+  const { tone, icon, title, message, messageLineLimit, actions = [] } = props;
   const colors = useColors();
   const textColor = `${tone}Text` as const;
   return (
     <View style={[styles.notice, { backgroundColor: colors[`${tone}Tint`] }]}>
-      <View style={styles.body}>
+      <View style={[styles.body, { flexBasis: MIN_BODY_WIDTH * PixelRatio.getFontScale() }]}>
         <Icon name={icon} color={colors[textColor]} />
         <View style={styles.texts}>
           <AppText variant="button" color={textColor}>
             {title}
           </AppText>
-          {message !== undefined && <AppText variant="caption">{message}</AppText>}
+          {message !== undefined && (
+            <AppText variant="caption" numberOfLines={messageLineLimit}>
+              {message}
+            </AppText>
+          )}
         </View>
       </View>
       {actions.length > 0 && (
         <View style={styles.actions}>
           {actions.map(({ label, onPress }) => (
             <Touchable key={label} label={label} onPress={onPress} style={styles.action}>
-              <AppText variant="button" color={textColor} style={styles.actionLabel}>
-                {label}
-              </AppText>
+              <View style={[styles.pill, { backgroundColor: colors.card }]}>
+                <AppText variant="caption" color={textColor} style={styles.actionLabel}>
+                  {label}
+                </AppText>
+              </View>
             </Touchable>
           ))}
         </View>
@@ -63,21 +73,22 @@ const styles = StyleSheet.create({
   },
   body: {
     flexGrow: 1,
-    flexBasis: 190,
     flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
     paddingVertical: 10,
-    paddingRight: 8,
+    paddingRight: 4,
   },
   texts: { flex: 1, gap: 2 },
   actions: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' },
   action: {
     minHeight: MIN_TARGET_SIZE,
     minWidth: MIN_TARGET_SIZE,
-    paddingHorizontal: 10,
+    paddingHorizontal: 4,
+    paddingVertical: 8,
     justifyContent: 'center',
   },
-  actionLabel: { textDecorationLine: 'underline' },
+  pill: { paddingHorizontal: 12, paddingVertical: 8, borderRadius: 18 },
+  actionLabel: { fontWeight: '700' },
 });

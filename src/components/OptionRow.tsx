@@ -15,7 +15,7 @@ export function OptionRow({ isSelected, onPress, ...content }: OptionRowProps): 
   const indicator = isSelected ? (
     <Icon name="check-circle" size={24} color={colors.accentText} />
   ) : (
-    <Icon name="circle-outline" size={24} color={colors.track} />
+    <Icon name="circle-outline" size={24} color={colors.secondaryText} />
   );
   return (
     <Touchable

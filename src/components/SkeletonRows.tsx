@@ -15,7 +15,7 @@ interface SkeletonRowsProps {
 export function SkeletonRows({ label, rowCount = 5 }: SkeletonRowsProps): ReactElement {
   const blockColor = { backgroundColor: useColors().border };
   const phase = usePulse(1400);
-  const fade = useAnimatedStyle(() => ({ opacity: 0.5 + Math.abs(phase.get() - 0.5) }));
+  const fade = useAnimatedStyle(() => ({ opacity: 1 - Math.abs(phase.get() - 0.5) }));
   return (
     <Animated.View accessible role="progressbar" aria-label={label} style={[styles.rows, fade]}>
       {Array.from({ length: rowCount }, (_, index) => (

@@ -34,7 +34,10 @@ function Snackbar({
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(message.text);
-    return adapters.clock.startTimer(snackbar.dismiss, DISPLAY_DURATION_MS);
+    // The timer outlives this screen, so that navigation does not extend the message's duration.
+    adapters.clock.startTimer(() => {
+      if (snackbar.getState().message === message) snackbar.dismiss();
+    }, DISPLAY_DURATION_MS);
   }, [adapters.clock, message, snackbar]);
 
   return (
@@ -102,6 +105,7 @@ const styles = StyleSheet.create({
     minHeight: 52,
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     justifyContent: 'flex-end',
     paddingLeft: 16,

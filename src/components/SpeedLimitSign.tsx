@@ -7,10 +7,16 @@ import { useSetting } from './hooks/useServices';
 interface SpeedLimitSignProps {
   readonly speedLimitKmh: number;
   readonly size?: number;
+  /** Adds a white rim, without which the ring vanishes on a red background. */
+  readonly hasRim?: boolean;
 }
 
 /** A round road sign with the limit in the user's units. */
-export function SpeedLimitSign({ speedLimitKmh, size = 34 }: SpeedLimitSignProps): ReactElement {
+export function SpeedLimitSign({
+  speedLimitKmh,
+  size = 34,
+  hasRim,
+}: SpeedLimitSignProps): ReactElement {
   const units = useSetting('units');
   const limit = convertFromKmh(speedLimitKmh, units);
   const shape = { width: size, height: size, borderRadius: size / 2, borderWidth: size * 0.1 };
@@ -20,7 +26,7 @@ export function SpeedLimitSign({ speedLimitKmh, size = 34 }: SpeedLimitSignProps
       accessible
       role="img"
       aria-label={`Speed limit ${formatSpeed(speedLimitKmh, units)}`}
-      style={[styles.sign, shape]}
+      style={[styles.sign, shape, { outlineWidth: hasRim ? size * 0.04 : 0 }]}
     >
       <Text allowFontScaling={false} style={[styles.limit, { fontSize }]}>
         {limit}
@@ -35,6 +41,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     backgroundColor: SIGN_COLORS.face,
     borderColor: SIGN_COLORS.ring,
+    outlineColor: SIGN_COLORS.face,
+    outlineStyle: 'solid',
   },
   limit: { color: SIGN_COLORS.text, fontWeight: '800', letterSpacing: -0.3 },
 });

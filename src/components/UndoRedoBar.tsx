@@ -5,8 +5,9 @@ import { ActionButton } from './ActionButton';
 import { Card } from './Card';
 import { useHistoryLabels } from './hooks/useHistoryLabels';
 import { useServices } from './hooks/useServices';
+import { SquareButton } from './SquareButton';
 
-/** Names what Undo and Redo will do. Renders nothing while there is no history. */
+/** Undo, which names its change, and Redo. Renders nothing while there is no history. */
 export function UndoRedoBar(): ReactElement | null {
   const { changes } = useServices();
   const { undoLabel, redoLabel } = useHistoryLabels();
@@ -19,9 +20,10 @@ export function UndoRedoBar(): ReactElement | null {
         label={undoLabel === undefined ? 'Undo' : `Undo ${undoLabel}`}
         isDisabled={undoLabel === undefined}
         onPress={changes.undo}
+        style={styles.undo}
       />
-      <ActionButton
-        variant="text"
+      <SquareButton
+        variant="plain"
         icon="redo"
         label={redoLabel === undefined ? 'Redo' : `Redo ${redoLabel}`}
         isDisabled={redoLabel === undefined}
@@ -35,9 +37,11 @@ const styles = StyleSheet.create({
   bar: {
     alignSelf: 'flex-start',
     flexDirection: 'row',
-    flexWrap: 'wrap',
+    alignItems: 'center',
+    maxWidth: '100%',
     paddingVertical: 0,
-    paddingHorizontal: 8,
+    paddingHorizontal: 4,
     borderRadius: RADII.row,
   },
+  undo: { flexShrink: 1 },
 });

@@ -46,7 +46,7 @@ test('a tolerance below the distance finds nothing', async () => {
   await setSlider('Tolerance', 4);
 
   expect(screen.getByText(/none has another within 4 m/)).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Keep first of each' })).toBeDisabled();
+  expect(screen.queryByRole('button', { name: 'Keep first of each' })).toBeNull();
 });
 
 test('one Undo restores the duplicates and the direction of the kept point', async () => {
@@ -78,5 +78,5 @@ test('the search waits while stored points load', async () => {
   await settleScreen();
 
   expect(screen.getByText('Loading your points…')).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Keep first of each' })).toBeDisabled();
+  expect(screen.queryByRole('button', { name: 'Keep first of each' })).toBeNull();
 });

@@ -177,7 +177,7 @@ describe('the ad slot', () => {
 });
 
 describe('a storage problem', () => {
-  test('a failed write shows away from Home, and Retry on Home resolves it', async () => {
+  test('a failed write shows away from Home, and "Try again" on Home resolves it', async () => {
     const context = await renderApp({ tier: 'full' });
     await openTab('Settings');
     context.standIns.databases.setDiskFull(true);
@@ -186,7 +186,7 @@ describe('a storage problem', () => {
     expect(screen.getByText(/^Your changes are not saved yet/)).toBeOnTheScreen();
     context.standIns.databases.setDiskFull(false);
     await openTab('Home');
-    await pressControl('Retry');
+    await pressControl('Try again');
 
     expect(screen.queryByText('Changes not saved')).toBeNull();
     expect(readContent(await restartApp(context)).points).toHaveLength(2);

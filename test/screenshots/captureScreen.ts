@@ -1,17 +1,20 @@
-import { test, type Page } from '@playwright/test';
+import { expect, test, type Page } from '@playwright/test';
+import { findAccessibilityFaults } from '../browser/accessibilityFaults';
+import type { PhoneMetadata } from './phoneTest';
 
 const SETTLE_DELAY_MS = 350;
 
-/** Saves the current screen as `screenshots/<project>/<name>.png`. */
+/** Saves the current screen as `screenshots/<project>/<name>.png` and checks its accessibility. */
 export async function captureScreen(page: Page, name: string): Promise<void> {
   const { project } = test.info();
-  const { fontScale } = project.metadata as { fontScale?: number };
+  const { fontScale } = project.metadata as PhoneMetadata;
   await page.waitForTimeout(SETTLE_DELAY_MS);
   if (fontScale) {
     await page.evaluate(applyFontScale, fontScale);
     await page.waitForTimeout(SETTLE_DELAY_MS);
   }
   await page.screenshot({ path: `screenshots/${project.name}/${name}.png` });
+  expect.soft(await findAccessibilityFaults(page), name).toEqual([]);
 }
 
 /**

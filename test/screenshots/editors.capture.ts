@@ -1,10 +1,8 @@
 import type { Page } from '@playwright/test';
-import { openPreview, openTab, test } from '../browser/preview';
+import { openPreview, openTab } from '../browser/preview';
 import { captureScreen } from './captureScreen';
-
-async function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  await page.getByRole('button', { name, exact: true }).click();
-}
+import { test } from './phoneTest';
+import { pressButton } from './pressButton';
 
 async function openFromSettings(page: Page, name: RegExp): Promise<void> {
   await openTab(page, 'Settings');

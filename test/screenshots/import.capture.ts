@@ -1,7 +1,9 @@
 import type { Page } from '@playwright/test';
 import { generateCameras } from '../../dev/sampleData/generateCameras';
-import { openPreview, test } from '../browser/preview';
+import { openPreview } from '../browser/preview';
 import { captureScreen } from './captureScreen';
+import { test } from './phoneTest';
+import { pressButton } from './pressButton';
 
 const FRENCH_ROWS = generateCameras(12_000)
   .filter(({ name }) => /Paris|Orléans|Lyon/.test(name))
@@ -26,10 +28,6 @@ async function openFile(page: Page, name: string, text: string): Promise<void> {
   });
 }
 
-async function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  await page.getByRole('button', { name }).last().click();
-}
-
 async function captureWhenShown(page: Page, text: string | RegExp, name: string): Promise<void> {
   await page.getByText(text).filter({ visible: true }).first().waitFor();
   await captureScreen(page, `import-${name}`);
@@ -47,7 +45,7 @@ test('import on the full tier', async ({ page }) => {
   await openFile(page, 'radars-france.csv', FRENCH_LIST);
   await captureWhenShown(page, 'points ready', 'preview');
   await pressButton(page, /see why/);
-  await captureWhenShown(page, 'latitude out of range', 'skipped');
+  await captureWhenShown(page, /latitude out of range/i, 'skipped');
   await pressButton(page, 'Close');
   await pressButton(page, /^Columns/);
   await captureWhenShown(page, 'Use these columns', 'columns');

@@ -1,6 +1,8 @@
 import type { Page } from '@playwright/test';
-import { openPreview, openTab, test } from '../browser/preview';
+import { openPreview, openTab } from '../browser/preview';
 import { captureScreen } from './captureScreen';
+import { test } from './phoneTest';
+import { pressButton } from './pressButton';
 
 const DELFT = { lat: 52.0116, lon: 4.3571 };
 
@@ -25,10 +27,6 @@ async function addSamplePoints(page: Page): Promise<void> {
   }, DELFT);
 }
 
-async function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  await page.getByRole('button', { name, exact: true }).last().click();
-}
-
 async function search(page: Page, query: string): Promise<void> {
   await page.getByLabel('Search points').fill(query);
   await waitForList(page);
@@ -38,9 +36,7 @@ async function waitForList(page: Page): Promise<void> {
   await page.getByLabel('Updating the list').waitFor({ state: 'detached' });
 }
 
-test('list', async ({ page }, { project }) => {
-  // A phone's font scale selects the compact layout. A browser reports none, so its width must.
-  if (project.name === 'large-text') await page.setViewportSize({ width: 320, height: 568 });
+test('list', async ({ page }) => {
   await openPreview(page, { tier: 'full' });
   await openTab(page, 'List');
   await captureScreen(page, 'list-01-empty');

@@ -1,15 +1,13 @@
 import type { Page } from '@playwright/test';
-import { openPreview, openTab, test } from '../browser/preview';
+import { openPreview, openTab } from '../browser/preview';
 import { clickMarker, waitForTiles } from '../browser/mapPage';
 import { captureScreen } from './captureScreen';
+import { test } from './phoneTest';
+import { pressButton } from './pressButton';
 
 async function captureMap(page: Page, name: string): Promise<void> {
   await waitForTiles(page);
   await captureScreen(page, `map-${name}`);
-}
-
-async function pressButton(page: Page, name: string): Promise<void> {
-  await page.getByRole('button', { name, exact: true }).click();
 }
 
 /** Runs in the page. */
@@ -102,8 +100,8 @@ test('map of many points', async ({ page }) => {
     map.tileSource.isFailing = false;
     permissions.setStatus({ location: 'denied' });
   });
-  await pressButton(page, 'Retry');
-  await page.getByRole('button', { name: 'Retry' }).waitFor({ state: 'detached' });
+  await pressButton(page, 'Try again');
+  await page.getByRole('button', { name: 'Try again' }).waitFor({ state: 'detached' });
   await captureMap(page, 'location-denied');
 
   await pressButton(page, 'Not now');

@@ -1,5 +1,7 @@
-import { openPreview, openTab, test } from '../browser/preview';
+import { openPreview, openTab } from '../browser/preview';
 import { captureScreen } from './captureScreen';
+import { test } from './phoneTest';
+import { pressButton } from './pressButton';
 
 test('Settings and its pages', async ({ page }) => {
   await openPreview(page);
@@ -9,11 +11,30 @@ test('Settings and its pages', async ({ page }) => {
   await captureScreen(page, 'settings-alerts');
   await page.getByText('Roadcue 1.0.0').evaluate((element) => element.scrollIntoView());
   await captureScreen(page, 'settings-bottom');
-  await page.getByRole('button', { name: 'Privacy' }).click();
+  await pressButton(page, 'Privacy');
   await captureScreen(page, 'settings-privacy');
-  await page.getByRole('button', { name: 'Back' }).click();
-  await page.getByRole('button', { name: 'Licences and credits' }).click();
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Licences and credits');
   await captureScreen(page, 'settings-licences');
-  await page.getByRole('button', { name: 'zustand' }).click();
+  await pressButton(page, /^zustand/);
   await captureScreen(page, 'settings-licence-text');
+});
+
+test('the manual', async ({ page }) => {
+  await openPreview(page);
+  await openTab(page, 'Settings');
+  await page.evaluate(() => {
+    const loadPdfView = (): Promise<never> =>
+      Promise.reject(new Error('The viewer failed to load'));
+    Object.assign(window.roadcue.services.adapters, { loadPdfView });
+  });
+  await pressButton(page, 'Manual');
+  await captureScreen(page, 'settings-manual-failed');
+  await pressButton(page, 'Back');
+  await page.evaluate(() => {
+    const loadPdfView = (): Promise<never> => new Promise(() => undefined);
+    Object.assign(window.roadcue.services.adapters, { loadPdfView });
+  });
+  await pressButton(page, 'Manual');
+  await captureScreen(page, 'settings-manual-loading');
 });

@@ -1,10 +1,8 @@
 import type { Page } from '@playwright/test';
-import { openPreview, openTab, test } from '../browser/preview';
+import { openPreview, openTab } from '../browser/preview';
 import { captureScreen } from './captureScreen';
-
-async function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  await page.getByRole('button', { name }).last().click();
-}
+import { test } from './phoneTest';
+import { pressButton } from './pressButton';
 
 async function addCameras(page: Page, pointCount: number): Promise<void> {
   await page.evaluate(async (count) => {
@@ -66,7 +64,7 @@ test('storage problems', async ({ page }) => {
     window.roadcue.standIns.databases.setDiskFull(false);
     window.roadcue.standIns.databases.damage('library.db');
   });
-  await pressButton(page, 'Retry');
+  await pressButton(page, 'Try again');
   await dismissSnackbar(page);
   await captureScreen(page, 'upgrade-storage-damaged');
 
@@ -86,7 +84,7 @@ test('storage problems', async ({ page }) => {
     databases.setInterceptor(undefined);
     await (await databases.open('library.db', 'documents')).execute('PRAGMA user_version = 999');
   });
-  await pressButton(page, 'Retry');
+  await pressButton(page, 'Try again');
   await dismissSnackbar(page);
   await captureScreen(page, 'upgrade-storage-newer-version');
 });

@@ -28,7 +28,7 @@ export const BLOCKER_TEXTS: Readonly<Record<PermissionBlocker, BlockerText>> = {
     icon: 'map-marker-question',
     title: 'Precise location is off',
     message:
-      'An approximate position can be kilometres out. Turn on precise location for Roadcue in Settings.',
+      'An approximate position can be kilometres out. Switch on precise location for Roadcue in Settings.',
   },
   locationServicesOff: {
     icon: 'crosshairs-off',

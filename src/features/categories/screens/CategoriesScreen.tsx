@@ -31,7 +31,7 @@ export function CategoriesScreen(): ReactElement {
   if (isLoading) {
     return (
       <StackScreen title="Categories">
-        <AppText color="secondaryText">Loading your points…</AppText>
+        <AppText variant="rowTitle">Loading your points…</AppText>
         <SkeletonRows label="Loading categories" />
       </StackScreen>
     );

@@ -21,12 +21,14 @@ export function DuplicatesScreen(): ReactElement {
       isScrollable={false}
       headerActions={<UndoRedoButtons />}
       footer={
-        <ActionButton
-          label="Keep first of each"
-          icon="broom"
-          isDisabled={!canRemove}
-          onPress={keepFirstOfEach}
-        />
+        groups.length > 0 && (
+          <ActionButton
+            label="Keep first of each"
+            icon="broom"
+            isDisabled={!canRemove}
+            onPress={keepFirstOfEach}
+          />
+        )
       }
     >
       <FlashList

@@ -28,7 +28,12 @@ export function GpsStatusLine(): ReactElement {
   return (
     <View style={styles.line}>
       <View style={[styles.dot, { backgroundColor: colors[color] }]} />
-      <AppText variant="caption" color="secondaryText" style={styles.text}>
+      <AppText
+        variant="caption"
+        color="secondaryText"
+        maxFontSizeMultiplier={1.4}
+        style={styles.text}
+      >
         {text + accuracyText}
       </AppText>
     </View>

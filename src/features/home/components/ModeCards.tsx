@@ -95,7 +95,7 @@ function ModeCard({ icon, color, title, subtitle, isOn, onPress }: ModeCardProps
         <AppText variant="rowTitle" maxFontSizeMultiplier={1.25}>
           {title}
         </AppText>
-        <AppText variant="caption" color="secondaryText">
+        <AppText variant="caption" color="secondaryText" maxFontSizeMultiplier={1.5}>
           {subtitle}
         </AppText>
       </Card>

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Badge } from '../../../components/Badge';
 import { Card } from '../../../components/Card';
+import { useIsShortScreen } from '../../../components/hooks/useIsShortScreen';
 import { useLibrary, useServices, useSetting } from '../../../components/hooks/useServices';
 import { ProgressTrack } from '../../../components/ProgressTrack';
 import { Touchable } from '../../../components/Touchable';
@@ -17,6 +18,8 @@ export function PointCountCard(): ReactElement {
   const tier = useSetting('tier');
   const pointCount = useLibrary((state) => state.pointCount);
   const pointLimit = POINT_LIMIT_BY_TIER[tier];
+  const isLoading = useLibrary((state) => state.status === 'loading');
+  const isShortScreen = useIsShortScreen();
   const description = useLibraryDescription();
   const nearestDistance = useNearestDistance();
   return (
@@ -28,19 +31,25 @@ export function PointCountCard(): ReactElement {
       <Card style={styles.card}>
         <View style={styles.header}>
           <View style={styles.figures}>
-            <AppText variant="hero">{formatInteger(pointCount)}</AppText>
+            <AppText variant={isShortScreen ? 'pageTitle' : 'hero'}>
+              {isLoading ? '–' : formatInteger(pointCount)}
+            </AppText>
             <AppText
-              variant="rowTitle"
+              variant={isShortScreen ? 'caption' : 'rowTitle'}
               color="secondaryText"
               maxFontSizeMultiplier={1.4}
             >{`/ ${formatInteger(pointLimit)}`}</AppText>
           </View>
           <Badge text={tier} tone={tier === 'full' ? 'success' : 'accent'} />
         </View>
-        <AppText color="secondaryText" style={styles.description}>
+        <AppText
+          variant={isShortScreen ? 'caption' : 'body'}
+          color="secondaryText"
+          style={styles.description}
+        >
           {nearestDistance === undefined
             ? description
-            : `${description} · nearest ${nearestDistance}`}
+            : `${description} · ${preventLineBreaks(`nearest ${nearestDistance}`)}`}
         </AppText>
         <ProgressTrack
           label="Points used"
@@ -64,8 +73,12 @@ function useLibraryDescription(): string {
   });
 }
 
+function preventLineBreaks(text: string): string {
+  return text.replace(/ /g, '\u00A0');
+}
+
 const styles = StyleSheet.create({
-  card: { paddingHorizontal: 20, paddingTop: 14, paddingBottom: 18, borderRadius: RADII.hero },
+  card: { paddingHorizontal: 18, paddingTop: 14, paddingBottom: 18, borderRadius: RADII.hero },
   header: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   figures: {
     flex: 1,

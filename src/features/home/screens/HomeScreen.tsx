@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '../../../components/ActionButton';
 import { AlertScopeNotice } from '../../../components/AlertScopeNotice';
+import { BottomFade } from '../../../components/BottomFade';
 import { useTabBarInset } from '../../../components/hooks/useTabBarInset';
 import { PageHeader } from '../../../components/PageHeader';
+import { PageScrollView } from '../../../components/PageScrollView';
 import { SnackbarAnchor } from '../../../components/SnackbarAnchor';
-import { applyOpacity } from '../../../theme/colors';
 import { PAGE_PADDING } from '../../../theme/metrics';
 import { useColors } from '../../../theme/theme';
 import { BackgroundStopNotice } from '../../permissions/components/BackgroundStopNotice';
@@ -38,7 +38,7 @@ export function HomeScreen(): ReactElement {
         />
       </PageHeader>
       <View style={styles.fill}>
-        <ScrollView contentContainerStyle={styles.content}>
+        <PageScrollView contentContainerStyle={styles.content}>
           <BackgroundStopNotice />
           <LocationNotice />
           <MuteNotice />
@@ -47,8 +47,8 @@ export function HomeScreen(): ReactElement {
           <StorageNotice />
           <ModeCards />
           <AdBanner />
-        </ScrollView>
-        <LinearGradient colors={[applyOpacity(colors.page, 0), colors.page]} style={styles.fade} />
+        </PageScrollView>
+        <BottomFade height={FADE_HEIGHT} />
         <SnackbarAnchor bottom={8} />
       </View>
       <MarkHereButton />
@@ -60,12 +60,4 @@ export function HomeScreen(): ReactElement {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   content: { gap: 12, paddingTop: 4, paddingBottom: FADE_HEIGHT, paddingHorizontal: PAGE_PADDING },
-  fade: {
-    position: 'absolute',
-    left: 0,
-    right: 0,
-    bottom: 0,
-    height: FADE_HEIGHT,
-    pointerEvents: 'none',
-  },
 });

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 import { ActionButton } from '../../../components/ActionButton';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
@@ -10,6 +10,8 @@ import { formatByteSize } from '../../../domain/text/format';
 import type { FileDescription } from '../../../services/import/importState';
 import { useColors } from '../../../theme/theme';
 import { describeFormat } from '../importTexts';
+
+const MIN_TEXT_WIDTH = 100;
 
 interface FileCardProps {
   readonly file: FileDescription;
@@ -28,7 +30,7 @@ export function FileCard({ file, format, children }: FileCardProps): ReactElemen
     <Card style={styles.card}>
       <View style={styles.header}>
         <IconTile icon="file-document" color={colors.accent} />
-        <View style={styles.texts}>
+        <View style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * PixelRatio.getFontScale() }]}>
           <AppText variant="rowTitle" numberOfLines={2}>
             {file.name}
           </AppText>
@@ -47,6 +49,14 @@ export function FileCard({ file, format, children }: FileCardProps): ReactElemen
 
 const styles = StyleSheet.create({
   card: { gap: 12 },
-  header: { flexDirection: 'row', alignItems: 'center', gap: 12, marginRight: -8 },
-  texts: { flex: 1, gap: 2 },
+  // With large text, the button wraps below the name.
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    alignItems: 'center',
+    columnGap: 12,
+    marginRight: -8,
+  },
+  texts: { flexGrow: 1, flexShrink: 1, gap: 2 },
 });

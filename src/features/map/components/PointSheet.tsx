@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ActionButton } from '../../../components/ActionButton';
 import { AppText } from '../../../components/AppText';
+import { useIsShortScreen } from '../../../components/hooks/useIsShortScreen';
 import { useDrive, useSetting } from '../../../components/hooks/useServices';
 import { IconTile } from '../../../components/IconTile';
 import { usePointCategory } from '../../../components/map/PointPin';
@@ -32,6 +33,7 @@ export function PointSheet({ point, selection, editor }: PointSheetProps): React
   const units = useSetting('units');
   const category = usePointCategory(point);
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, PAGE_PADDING);
+  const isShortScreen = useIsShortScreen();
   const distanceText = useDrive(
     ({ fix }) => fix && `${formatDistance(computeDistanceM(fix, point), units)} away`,
   );
@@ -42,7 +44,7 @@ export function PointSheet({ point, selection, editor }: PointSheetProps): React
 
   const header = (
     <View style={styles.header}>
-      <IconTile icon={category.icon} color={category.color} size={52} />
+      <IconTile icon={category.icon} color={category.color} size={isShortScreen ? 40 : 52} />
       <View style={styles.titles}>
         <AppText variant="sectionTitle" role="heading" numberOfLines={2}>
           {point.name}
@@ -53,11 +55,11 @@ export function PointSheet({ point, selection, editor }: PointSheetProps): React
           maxFontSizeMultiplier={MAX_MAP_FONT_SCALE}
           numberOfLines={2}
         >
-          {distanceText ? `${category.name} · ${distanceText}` : category.name}
+          {distanceText ? `${distanceText} · ${category.name}` : category.name}
         </AppText>
       </View>
       {point.speedLimitKmh !== undefined && (
-        <SpeedLimitSign speedLimitKmh={point.speedLimitKmh} size={46} />
+        <SpeedLimitSign speedLimitKmh={point.speedLimitKmh} size={isShortScreen ? 38 : 46} />
       )}
       <View style={styles.close}>
         <SquareButton icon="close" label="Close" variant="plain" onPress={editor.clearSelection} />

@@ -22,7 +22,7 @@ export function TileBanner(): ReactElement | null {
     <MapBanner
       icon="cloud-alert"
       text="The map could not be loaded."
-      action={{ label: 'Retry', onPress: tiles.retry }}
+      action={{ label: 'Try again', onPress: tiles.retry }}
     />
   );
 }

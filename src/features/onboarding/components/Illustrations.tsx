@@ -31,7 +31,7 @@ export function AlertIllustration(): ReactElement {
         <AppText variant="readout" color="onColor" allowFontScaling={false}>
           {formatDistance(280, units)}
         </AppText>
-        <SpeedLimitSign speedLimitKmh={convertToKmh(50, units)} size={48} />
+        <SpeedLimitSign speedLimitKmh={convertToKmh(50, units)} size={44} hasRim />
       </LinearGradient>
     </Rings>
   );

@@ -89,7 +89,7 @@ function RequirementRow({ icon, title, isMet }: RequirementRowProps): ReactEleme
   const indicator = isMet ? (
     <Icon name="check-circle" size={24} color={colors.success} />
   ) : (
-    <Icon name="circle-outline" size={24} color={colors.track} />
+    <Icon name="circle-outline" size={24} color={colors.secondaryText} />
   );
   return (
     <Row

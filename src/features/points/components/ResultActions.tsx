@@ -29,7 +29,7 @@ export function ResultActions({ query, isDisabled }: ResultActionsProps): ReactE
     },
     {
       icon: isAlertQuery ? 'check-circle' : 'bell-check',
-      title: isAlertQuery ? 'Only these alert' : 'Alert only these',
+      title: isAlertQuery ? 'Alerting these' : 'Alert only these',
       // Not a toggle, so that a double tap cannot undo itself. The notice lifts the restriction.
       onPress: () => {
         if (!isAlertQuery) alertScope.restrictToQuery(query);

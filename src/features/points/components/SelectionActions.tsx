@@ -80,7 +80,7 @@ export function SelectionActions(props: SelectionActionsProps): ReactElement {
       {sheetName === 'delete' && (
         <ConfirmDialog
           title={`Delete ${countText}?`}
-          message="You can undo this afterwards."
+          message="You can undo this."
           confirmLabel={`Delete ${countText}`}
           onConfirm={() => void runEdit(`Deleting ${countText}…`, () => pointEditor.delete(points))}
           onClose={closeSheet}

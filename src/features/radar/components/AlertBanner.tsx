@@ -2,6 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
+import { useIsShortScreen } from '../../../components/hooks/useIsShortScreen';
 import { useSetting } from '../../../components/hooks/useServices';
 import { Icon } from '../../../components/Icon';
 import { SpeedLimitSign } from '../../../components/SpeedLimitSign';
@@ -10,7 +11,6 @@ import type { ActiveAlert } from '../../../store/driveStore';
 import { applyOpacity, GRADIENTS } from '../../../theme/colors';
 import { RADII, SHADOWS } from '../../../theme/metrics';
 import { useColors } from '../../../theme/theme';
-import { useIsCompact } from '../hooks/useIsCompact';
 
 export const BANNER_HEIGHTS = { regular: 100, compact: 80 } as const;
 
@@ -23,7 +23,7 @@ interface AlertBannerProps {
 export function AlertBanner({ alert, children }: AlertBannerProps): ReactElement {
   const { point, category, distanceM, otherCount } = alert;
   const colors = useColors();
-  const isCompact = useIsCompact();
+  const isCompact = useIsShortScreen();
   const { value, unit } = measureDistance(distanceM, useSetting('units'));
   const minHeight = isCompact ? BANNER_HEIGHTS.compact : BANNER_HEIGHTS.regular;
   return (
@@ -70,7 +70,7 @@ export function AlertBanner({ alert, children }: AlertBannerProps): ReactElement
         </View>
       </View>
       {point.speedLimitKmh !== undefined && (
-        <SpeedLimitSign speedLimitKmh={point.speedLimitKmh} size={isCompact ? 54 : 70} />
+        <SpeedLimitSign speedLimitKmh={point.speedLimitKmh} size={isCompact ? 52 : 66} hasRim />
       )}
       {children}
     </LinearGradient>

@@ -17,7 +17,7 @@ export function RadarControls(): ReactElement {
   const isMuted = useDrive((state) => state.isMuted);
   const isMarking = useDrive((state) => state.isMarking);
   return (
-    <View style={styles.row}>
+    <View testID="driving-controls" style={styles.row}>
       <DrivingSwitch
         label="Background"
         icon={isBackgroundOn ? 'bell-ring' : 'bell-off-outline'}
@@ -87,7 +87,15 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  mark: { flex: 1, flexDirection: 'row', gap: 6 },
+  // The label wraps below the icon on a narrow phone.
+  mark: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    columnGap: 6,
+    paddingHorizontal: 12,
+  },
   switch: { width: 72, gap: 2 },
   switchLabel: { fontSize: 11 },
 });

@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
+import { useIsShortScreen } from '../../../components/hooks/useIsShortScreen';
 import { useDrive, useSetting } from '../../../components/hooks/useServices';
 import { formatCompassPoint } from '../../../domain/text/format';
 import { getSpeedUnit, measureDistance } from '../../../domain/text/units';
 import { GRADIENTS } from '../../../theme/colors';
 import { useColors } from '../../../theme/theme';
-import { useIsCompact } from '../hooks/useIsCompact';
 import { useDisplaySpeed, useLiveFix } from '../hooks/useLiveFix';
 
 const UNKNOWN_VALUE = '–';
@@ -27,7 +28,7 @@ function SpeedReadout(): ReactElement {
   const speed = useDisplaySpeed();
   const unit = getSpeedUnit(useSetting('units'));
   const isOverLimit = useDrive((state) => state.alert?.isOverLimit ?? false);
-  const diameter = useIsCompact() ? 80 : 104;
+  const diameter = useIsShortScreen() ? 80 : 104;
   const surface = isOverLimit
     ? { backgroundColor: GRADIENTS.alert[0], borderColor: colors.onColor }
     : { backgroundColor: colors.page, borderColor: colors.accent };
@@ -70,12 +71,16 @@ function HeadingReadout(): ReactElement {
 
 function DistanceReadout(): ReactElement {
   const units = useSetting('units');
-  const distanceM = useDrive(({ gpsStatus, alert, nextPointDistanceM }) =>
-    gpsStatus === 'lost' ? undefined : (alert?.distanceM ?? nextPointDistanceM),
+  const distance = useDrive(
+    useShallow(({ gpsStatus, alert, nextPointDistanceM }) => {
+      const distanceM = alert?.distanceM ?? nextPointDistanceM;
+      return gpsStatus === 'lost' || distanceM === undefined
+        ? undefined
+        : measureDistance(distanceM, units);
+    }),
   );
-  if (distanceM === undefined) return <Readout value={UNKNOWN_VALUE} caption="next point" />;
-  const { value, unit } = measureDistance(distanceM, units);
-  return <Readout value={value} caption={`${unit} to next`} />;
+  if (!distance) return <Readout value={UNKNOWN_VALUE} caption="next point" />;
+  return <Readout value={distance.value} caption={`${distance.unit} to next`} />;
 }
 
 function Readout({
@@ -87,7 +92,7 @@ function Readout({
 }): ReactElement {
   return (
     <View accessible style={styles.readout}>
-      <AppText variant={useIsCompact() ? 'pageTitle' : 'readout'} maxFontSizeMultiplier={1.15}>
+      <AppText variant={useIsShortScreen() ? 'pageTitle' : 'readout'} maxFontSizeMultiplier={1.15}>
         {value}
       </AppText>
       <AppText variant="caption" color="secondaryText" maxFontSizeMultiplier={1.15}>

@@ -4,15 +4,21 @@ import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '../../../components/ActionButton';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
-import { useDrive, useLibrary, useSetting } from '../../../components/hooks/useServices';
+import { useIsShortScreen } from '../../../components/hooks/useIsShortScreen';
+import {
+  useDrive,
+  useLibrary,
+  useServices,
+  useSetting,
+} from '../../../components/hooks/useServices';
 import type { IconName } from '../../../components/Icon';
 import { IconTile } from '../../../components/IconTile';
+import { SquareButton } from '../../../components/SquareButton';
 import { reachesSpeed } from '../../../domain/alerts/speedRules';
 import { formatCount } from '../../../domain/text/format';
 import { formatSpeed } from '../../../domain/text/units';
 import type { Tone } from '../../../theme/colors';
 import { useColors } from '../../../theme/theme';
-import { useIsCompact } from '../hooks/useIsCompact';
 import { AlertBanner, BANNER_HEIGHTS } from './AlertBanner';
 
 interface Status {
@@ -20,7 +26,9 @@ interface Status {
   readonly tone: Tone;
   readonly title: string;
   readonly message: string;
-  readonly offersImport?: boolean;
+  readonly messageLineLimit?: number;
+  /** A control at the end of the card. */
+  readonly action?: ReactElement;
 }
 
 /** The alert banner or, in the same space, whether alerts can currently fire. */
@@ -32,9 +40,8 @@ export function RadarStatus(): ReactElement {
 
 function StatusCard(): ReactElement {
   const colors = useColors();
-  const navigation = useNavigation();
-  const isCompact = useIsCompact();
-  const { icon, tone, title, message, offersImport } = useStatus();
+  const isCompact = useIsShortScreen();
+  const { icon, tone, title, message, messageLineLimit, action } = useStatus();
   return (
     <Card
       style={[
@@ -44,21 +51,34 @@ function StatusCard(): ReactElement {
     >
       <IconTile icon={icon} color={colors[tone]} size={isCompact ? 38 : 48} />
       <View style={styles.texts}>
-        <AppText variant="sectionTitle" role="heading" maxFontSizeMultiplier={1.3}>
+        <AppText
+          variant={isCompact ? 'rowTitle' : 'sectionTitle'}
+          role="heading"
+          maxFontSizeMultiplier={1.3}
+        >
           {title}
         </AppText>
-        <AppText variant="caption" color="secondaryText" maxFontSizeMultiplier={1.3}>
+        <AppText
+          variant="caption"
+          color="secondaryText"
+          numberOfLines={messageLineLimit}
+          maxFontSizeMultiplier={1.3}
+        >
           {message}
         </AppText>
       </View>
-      {offersImport && (
-        <ActionButton label="Import" variant="text" onPress={() => navigation.navigate('Import')} />
-      )}
+      {action && <View style={styles.action}>{action}</View>}
     </Card>
   );
 }
 
+/** The most urgent status. */
 function useStatus(): Status {
+  const navigation = useNavigation();
+  const { driving } = useServices();
+  const isRestricted = useSetting('alertScope') === 'query';
+  const alertQuery = useSetting('alertQuery') ?? '';
+  const stopMessage = useDrive((state) => state.backgroundStopMessage);
   const units = useSetting('units');
   const minSpeedKmh = useSetting('minSpeedKmh');
   const isLoading = useLibrary((state) => state.status === 'loading');
@@ -75,6 +95,22 @@ function useStatus(): Status {
       message: 'Alerts resume when it returns.',
     };
   }
+  if (stopMessage !== undefined) {
+    return {
+      icon: 'bell-off',
+      tone: 'danger',
+      title: 'Background is off',
+      message: stopMessage,
+      action: (
+        <SquareButton
+          icon="close"
+          label="Dismiss"
+          variant="plain"
+          onPress={driving.dismissBackgroundStopMessage}
+        />
+      ),
+    };
+  }
   if (isLoading) {
     return {
       icon: 'database-clock',
@@ -88,8 +124,10 @@ function useStatus(): Status {
       icon: 'map-marker-plus',
       tone: 'accent',
       title: 'No points yet',
-      message: 'Import a list to get alerts.',
-      offersImport: true,
+      message: 'Add some to get alerts.',
+      action: (
+        <ActionButton label="Import" variant="text" onPress={() => navigation.navigate('Import')} />
+      ),
     };
   }
   if (gpsStatus === 'off' || gpsStatus === 'searching') {
@@ -106,6 +144,15 @@ function useStatus(): Status {
       tone: 'warning',
       title: 'Alerts are muted',
       message: 'They still show on the screen.',
+    };
+  }
+  if (isRestricted) {
+    return {
+      icon: 'filter-check',
+      tone: 'warning',
+      title: 'Alerting only these',
+      message: alertQuery,
+      messageLineLimit: 2,
     };
   }
   if (isTooSlow) {
@@ -133,4 +180,5 @@ const styles = StyleSheet.create({
     paddingVertical: 6,
   },
   texts: { flex: 1, gap: 2 },
+  action: { marginLeft: -12, marginRight: -8 },
 });

@@ -78,6 +78,25 @@ test('Mute is shown on Home', async () => {
   expect(screen.getByRole('button', { name: 'Unmute' })).toBeOnTheScreen();
 });
 
+test('Alert all ends "Alert only these" during an alert', async () => {
+  const { car, services } = await openRadar();
+  await act(() => services.alertScope.restrictToQuery('Bridge'));
+  await act(() => car.driveTo(300));
+
+  await pressControl('Alert all');
+
+  expect(services.settings.getState().alertScope).toBe('all');
+});
+
+test('the status says why background mode stopped', async () => {
+  const context = await openRadar();
+  await act(() => context.services.driving.startBackgroundMode());
+
+  await setPermissions(context, { notifications: 'denied' });
+
+  expect(screen.getByText('Notifications for Roadcue were switched off.')).toBeOnTheScreen();
+});
+
 test('the screen stays awake only while the radar is focused', async () => {
   const { standIns } = await openRadar();
   expect(standIns.lifecycle.isScreenKeptAwake()).toBe(true);

@@ -2,7 +2,6 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { AlertScopeNotice } from '../../../components/AlertScopeNotice';
 import { EmptyState } from '../../../components/EmptyState';
 import { useTabBarInset } from '../../../components/hooks/useTabBarInset';
 import { SnackbarAnchor } from '../../../components/SnackbarAnchor';
@@ -11,14 +10,15 @@ import type { PermissionBlocker } from '../../../domain/model/permissions';
 import { PAGE_PADDING } from '../../../theme/metrics';
 import { DARK_THEME, ThemeContext } from '../../../theme/theme';
 import { BLOCKER_TEXTS } from '../../permissions/blockerTexts';
-import { BackgroundStopNotice } from '../../permissions/components/BackgroundStopNotice';
 import { ResolveBlockerButton } from '../../permissions/components/ResolveBlockerButton';
 import { useLocationBlocker } from '../../permissions/hooks/useLocationBlocker';
+import { AlertAllButton } from '../components/AlertAllButton';
 import { RadarControls } from '../components/RadarControls';
 import { RadarReadouts } from '../components/RadarReadouts';
 import { RadarScope } from '../components/RadarScope';
 import { RadarStatus } from '../components/RadarStatus';
 import { useDrivingDisplay } from '../hooks/useDrivingDisplay';
+import { computeScopeSize, CORNER_BUTTON_SIZE } from '../scopeSize';
 
 export function RadarScreen(): ReactElement {
   const insets = useSafeAreaInsets();
@@ -53,20 +53,22 @@ function RadarContent(): ReactElement {
   return (
     <View style={styles.content}>
       <RadarStatus />
-      <BackgroundStopNotice />
-      <AlertScopeNotice />
       <View
         testID="radar-area"
         style={styles.scopeArea}
         onLayout={({ nativeEvent: { layout } }) =>
-          setScopeSize(Math.floor(Math.min(layout.width - 2 * PAGE_PADDING, layout.height)))
+          setScopeSize(computeScopeSize(layout.width - 2 * PAGE_PADDING, layout.height))
         }
       >
         <View style={styles.scope}>{scopeSize > 0 && <RadarScope size={scopeSize} />}</View>
+        <View style={styles.alertAllButton}>
+          <AlertAllButton size={CORNER_BUTTON_SIZE} />
+        </View>
         <View style={styles.windscreenButton}>
           <SquareButton
             icon="flip-horizontal"
             label="Windscreen mode"
+            size={CORNER_BUTTON_SIZE}
             onPress={() => navigation.navigate('Windscreen')}
           />
         </View>
@@ -85,5 +87,6 @@ const styles = StyleSheet.create({
   scopeArea: { flex: 1, marginHorizontal: -PAGE_PADDING },
   // Out of the layout flow, so that the canvas never resizes the area that it is measured from.
   scope: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
+  alertAllButton: { position: 'absolute', top: 0, left: PAGE_PADDING },
   windscreenButton: { position: 'absolute', top: 0, right: PAGE_PADDING },
 });

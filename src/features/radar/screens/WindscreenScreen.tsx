@@ -27,7 +27,12 @@ export function WindscreenScreen(): ReactElement {
         ]}
       >
         <MirroredReadouts />
-        <AppText variant="caption" color="secondaryText" style={styles.hint}>
+        <AppText
+          variant="caption"
+          color="secondaryText"
+          maxFontSizeMultiplier={1.4}
+          style={styles.hint}
+        >
           Lay the phone on the dashboard with its top towards you, and turn the brightness up.
         </AppText>
         <ActionButton

@@ -25,7 +25,7 @@ export function MapCacheSection(): ReactElement {
     tiles
       .clearCache()
       .then(loadSize, () =>
-        snackbar.show({ text: 'The saved map could not be cleared. Please try again.' }),
+        snackbar.show({ text: 'The saved map could not be cleared. Try again.' }),
       );
   }
 

@@ -21,7 +21,7 @@ export function TierCard(): ReactElement {
     (state) => state.libraryProblem !== undefined,
   );
   const isSaved = isFull && !hasStorageProblem;
-  const unsavedText = isFull ? 'Not saved. Home says why.' : 'Not saved when the app closes';
+  const unsavedText = isFull ? 'Not saved. Home says why.' : 'Points are not saved';
   return (
     <Card style={styles.card}>
       <View style={styles.summary}>

@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { BottomFade } from '../../../components/BottomFade';
 import { useLibrary, useServices } from '../../../components/hooks/useServices';
 import { useTabBarInset } from '../../../components/hooks/useTabBarInset';
 import { PageHeader } from '../../../components/PageHeader';
+import { PageScrollView } from '../../../components/PageScrollView';
 import { Row } from '../../../components/Row';
 import { Section } from '../../../components/Section';
 import { SnackbarAnchor } from '../../../components/SnackbarAnchor';
@@ -24,7 +26,7 @@ export function SettingsScreen(): ReactElement {
   return (
     <View style={[styles.screen, { backgroundColor: colors.page }]}>
       <PageHeader title="Settings" />
-      <ScrollView contentContainerStyle={[styles.content, { paddingBottom: tabBarInset }]}>
+      <PageScrollView contentContainerStyle={[styles.content, { paddingBottom: tabBarInset }]}>
         <TierCard />
         <Section label="Your points">
           <Row
@@ -74,7 +76,8 @@ export function SettingsScreen(): ReactElement {
             onPress={() => navigation.navigate('Licences')}
           />
         </Section>
-      </ScrollView>
+      </PageScrollView>
+      <BottomFade height={tabBarInset} />
       <SnackbarAnchor bottom={tabBarInset} />
     </View>
   );

@@ -12,7 +12,7 @@ export function StorageNotice(): ReactElement | null {
   const { libraryProblem, hasSettingsProblem, recoveredPointCount } = useStore(storage);
   const tier = useSetting('tier');
   const hasPoints = useLibrary((state) => state.pointCount > 0);
-  const retryAction = { label: 'Retry', onPress: storage.retry };
+  const retryAction = { label: 'Try again', onPress: storage.retry };
 
   if (libraryProblem === 'writeFailed' || hasSettingsProblem) {
     return (
@@ -54,7 +54,7 @@ export function StorageNotice(): ReactElement | null {
         title="Saved points were damaged"
         message={`${formatCount(recoveredPointCount, 'point')} recovered. Import your list again if any are missing. The damaged file is kept on this phone.`}
         actions={[
-          { label: 'Import a list', onPress: () => navigation.navigate('Import') },
+          { label: 'Import a file', onPress: () => navigation.navigate('Import') },
           { label: 'Dismiss', onPress: storage.dismissDamageReport },
         ]}
       />
