@@ -11,8 +11,8 @@ export interface ReplayedLocation extends LocationSource {
 /**
  * Replays `drive`, which has one fix a second, in a loop and in real time.
  *
- * It keeps the real subscription, whose fixes serve as ticks while Android pauses timers behind a
- * locked screen. A timer ticks as well, because real fixes are rare indoors.
+ * It keeps the real subscription, whose fixes serve as ticks while a locked Android phone
+ * sleeps. A timer ticks as well, because real fixes are rare indoors.
  */
 export function createReplayedLocation(
   realLocation: LocationSource,

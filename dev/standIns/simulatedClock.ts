@@ -5,7 +5,7 @@ const DEFAULT_START_TIME = new Date(2027, 0, 11, 8, 12).getTime();
 export interface SimulatedClock extends Clock {
   /** Moves time forward and fires the timers that fall due, in order. */
   advance(durationMs: number): void;
-  /** While suspended no timer fires, as in the Android background. */
+  /** While suspended no timer fires, as on a sleeping Android phone. */
   setTimersSuspended(isSuspended: boolean): void;
 }
 

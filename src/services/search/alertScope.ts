@@ -64,7 +64,7 @@ export function createAlertScope(core: CoreServices): AlertScope {
     const { usesDuplicates, createMatcher } = compileQuery(query);
     const { categories, status } = library.getState();
     if (!usesDuplicates) {
-      // Not sliced, because a slice waits for a timer, and none fires in the Android background.
+      // Not sliced: this matcher scans no points, and the next fix already needs it.
       installMatcher(completeJob(createMatcher([], { categories })));
     } else if (status === 'ready') {
       jobRunner.run(createMatcher(library.getPoints(), { categories }), installMatcher);
