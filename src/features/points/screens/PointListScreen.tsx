@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
+import { BottomFade } from '../../../components/BottomFade';
 import { useBackHandler } from '../../../components/hooks/useBackHandler';
 import { useIsVisible } from '../../../components/hooks/useIsVisible';
 import { useLibrary } from '../../../components/hooks/useServices';
@@ -10,7 +11,6 @@ import { SnackbarAnchor } from '../../../components/SnackbarAnchor';
 import type { Point } from '../../../domain/model/point';
 import { PAGE_PADDING, TAB_BAR } from '../../../theme/metrics';
 import { ACTION_BAR_HEIGHT } from '../components/ActionBar';
-import { BottomFade } from '../components/BottomFade';
 import { ListHeader } from '../components/ListHeader';
 import { ListProgress } from '../components/ListProgress';
 import { NoPointsState } from '../components/NoPointsState';
