@@ -48,7 +48,8 @@ export function parseSpeedLimit(text: string, columnUnits?: Units): SpeedLimit |
 }
 
 export function findSpeedLimitInName(name: string): SpeedLimit | undefined {
-  const match = name.includes('@') ? LIMIT_IN_NAME.exec(name) : null;
+  const signIndex = name.indexOf('@');
+  const match = signIndex === -1 ? null : LIMIT_IN_NAME.exec(name.slice(signIndex));
   if (!match) return undefined;
   const unitText = match[2];
   return createSpeedLimit(Number(match[1]), unitText ? findSpeedUnits(unitText) : undefined);

@@ -1,16 +1,14 @@
 import type { Job } from '../jobs/job';
 
 const CHUNK_SIZE_BYTES = 64 * 1024;
-/** chardet cannot pause, and its time on Hermes grows with the sample. */
+/** chardet cannot pause, and takes about 15 ms per kB on Hermes. */
 const SAMPLE_SIZE_BYTES = 2048;
 /** Even, so that UTF-16 code units stay aligned. */
 const CONTEXT_SIZE_BYTES = 32;
-/** With fewer multi-byte characters than this, chardet can rank Latin-1 above valid UTF-8. */
-const MIN_CHARACTER_COUNT = 4;
 
 /**
- * Returns the part of `bytes` to give to chardet: the non-ASCII bytes with the text around them,
- * since nothing else tells encodings apart. A short sample is repeated.
+ * Returns the bytes to give to chardet: the non-ASCII ones with the text around them. Point lists
+ * are mostly digits, so one contiguous sample of this size may hold a single accented letter.
  */
 export function* sampleNonAsciiText(bytes: Uint8Array): Job<Uint8Array> {
   const sample: number[] = [];
@@ -34,7 +32,6 @@ export function* sampleNonAsciiText(bytes: Uint8Array): Job<Uint8Array> {
   }
 
   if (sample.length === 0) return bytes.subarray(0, SAMPLE_SIZE_BYTES);
-  const isShort = sample.length * MIN_CHARACTER_COUNT <= SAMPLE_SIZE_BYTES;
-  const copies = new Array<number[]>(isShort ? MIN_CHARACTER_COUNT : 1).fill(sample);
-  return Uint8Array.from(copies.flat());
+  // Repeated to full size: chardet can rank Latin-1 above UTF-8 that has under four accents.
+  return new Uint8Array(SAMPLE_SIZE_BYTES).map((_, index) => sample[index % sample.length] ?? 0);
 }

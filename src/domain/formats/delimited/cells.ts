@@ -2,6 +2,7 @@ import { parseDecimal } from '../../text/parseDecimal';
 import type { Row } from './splitRows';
 
 const COMMENT_START = /^\s*(#|;|\/\/)/;
+const DECIMAL_PAIR = /(^|[^\d.])\d{1,3}\.\d+[ ,]+-?\d{1,3}\.\d/;
 
 /** Returns the trimmed cell, or the empty string for an absent column. */
 export function getCell(row: Row, index: number | undefined): string {
@@ -10,6 +11,12 @@ export function getCell(row: Row, index: number | undefined): string {
 
 export function isCommentRow(row: Row): boolean {
   return COMMENT_START.test(row[0] ?? '');
+}
+
+/** True for most data rows, and for no comment or blank row. Much faster than those two tests. */
+export function startsWithNumber(row: Row): boolean {
+  const character = row[0]?.[0] ?? '';
+  return character === '-' || (character >= '0' && character <= '9');
 }
 
 export function isBlankRow(row: Row): boolean {
@@ -27,6 +34,11 @@ export function hasDecimals(cell: string): boolean {
 
 export function hasNumberPair(row: Row): boolean {
   return !isCommentRow(row) && row.filter(isNumber).length >= 2;
+}
+
+/** Such as "48.1, 11.5" copied from a map, or "POINT (11.5 48.1)". */
+export function hasPairInOneCell(row: Row): boolean {
+  return !isCommentRow(row) && row.some((cell) => DECIMAL_PAIR.test(cell));
 }
 
 export function hasDecimalPair(row: Row): boolean {

@@ -3,7 +3,7 @@ import type { Units } from '../../model/settings';
 import type { PointCollector, PointEntry } from '../PointCollector';
 import { appendExtra, findSpeedUnits, parseDirection, parseSpeedLimit } from '../pointFields';
 import type { Mutable, TableLayout } from '../types';
-import { getCell, hasDecimals, isBlankRow, isCommentRow } from './cells';
+import { getCell, hasDecimals, isBlankRow, isCommentRow, startsWithNumber } from './cells';
 import { splitInlineComment } from './detectColumns';
 import type { DetectedLayout } from './detectLayout';
 import type { Row } from './splitRows';
@@ -25,8 +25,9 @@ export function createRowReader(
   const followingIndex = Math.max(lon, lat) + 1;
 
   return (row, rowNumber) => {
-    if (isCommentRow(row)) collector.skipRow(rowNumber, 'comment');
-    else if (!row[lon]?.trim() && isBlankRow(row)) collector.skipRow(rowNumber, 'blank row');
+    const isNumeric = startsWithNumber(row);
+    if (!isNumeric && isCommentRow(row)) collector.skipRow(rowNumber, 'comment');
+    else if (!isNumeric && isBlankRow(row)) collector.skipRow(rowNumber, 'blank row');
     else if (rowNumber <= headerRowIndex) collector.skipRow(rowNumber, 'text above the header');
     else if (ambiguity !== undefined) collector.skipRow(rowNumber, 'coordinate columns unclear');
     else if (row.length > maxCellCount && hasDecimals(getCell(row, followingIndex))) {
@@ -37,14 +38,15 @@ export function createRowReader(
 
 function createRowConverter({ columns, headerNames }: TableLayout): (row: Row) => PointEntry {
   const { lon, lat, name, note, speedLimit, direction, directionType } = columns;
-  const mappedIndexes = new Set(Object.values(columns));
+  const isMappedByIndex: boolean[] = [];
+  for (const index of Object.values(columns) as number[]) isMappedByIndex[index] = true;
   const limitUnits = findSpeedUnits(getCell(headerNames ?? [], speedLimit));
   const defaultName = directionType === undefined ? '' : IGO_POINT_NAME;
 
   return (row) => {
     let extra = '';
     for (let index = 0; index < row.length; index++) {
-      if (!mappedIndexes.has(index)) extra = appendExtra(extra, getCell(row, index));
+      if (!isMappedByIndex[index]) extra = appendExtra(extra, getCell(row, index));
     }
     const entry: Mutable<PointEntry> = {
       lon: row[lon] ?? '',

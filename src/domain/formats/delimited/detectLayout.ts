@@ -5,6 +5,7 @@ import {
   hasDecimalPair,
   hasDecimals,
   hasNumberPair,
+  hasPairInOneCell,
   isBlankRow,
   isCommentRow,
   isNumber,
@@ -20,6 +21,8 @@ import type { DelimitedSample } from './detectDelimiter';
 import type { Row } from './splitRows';
 
 const MAX_COMMENTED_NAME_WORD_COUNT = 2;
+/** Text without digits, or one word such as "address1". */
+const COLUMN_NAME = /^(\D+|\D{3}\S*)$/;
 
 export interface DetectedLayout {
   readonly table: TableLayout;
@@ -48,18 +51,23 @@ export function detectLayout(
     sampleCells: selectSampleCells(dataRows.length > 0 ? dataRows : bodyRows, header),
   };
 
-  if (chosenColumns) return { table, headerRowIndex };
-  if (sample.delimiter === ',' && hasSplitDecimals(dataRows, table)) {
-    const ambiguity =
-      'Commas seem to separate both the columns and the decimals in this file. Save it with decimal points, or with semicolons between the columns.';
-    return { table, headerRowIndex, ambiguity };
+  const ambiguity = chosenColumns ? undefined : findAmbiguity(sample, dataRows, table);
+  return { table, headerRowIndex, ambiguity };
+}
+
+function findAmbiguity(
+  { delimiter }: DelimitedSample,
+  dataRows: readonly Row[],
+  table: TableLayout,
+): string | undefined {
+  if (delimiter === ',' && hasSplitDecimals(dataRows, table)) {
+    return 'Commas seem to separate both the columns and the decimals in this file. Save it with decimal points, or with semicolons between the columns.';
   }
-  if (!namedColumns && hasCoordinatesElsewhere(dataRows, table)) {
-    const ambiguity =
-      'This file doesn’t say which columns hold the coordinates. Choose the longitude and latitude columns.';
-    return { table, headerRowIndex, ambiguity };
+  const isGuessed = !findHeaderCoordinates(table.headerNames ?? []);
+  if (isGuessed && hasCoordinatesElsewhere(dataRows, table)) {
+    return 'This file doesn’t say which columns hold the coordinates. Choose the longitude and latitude columns.';
   }
-  return { table, headerRowIndex };
+  return undefined;
 }
 
 /**
@@ -69,8 +77,8 @@ export function detectLayout(
 function findHeaderRowIndex(rows: readonly Row[]): number {
   const firstDataRow = rows.find(hasDecimalPair) ?? rows.find(hasNumberPair);
   const leadingRows = firstDataRow ? rows.slice(0, rows.indexOf(firstDataRow)) : rows;
-  const namingRows = leadingRows.filter(namesCoordinates);
-  const fittingRows = namingRows.filter((row) => hasNumericCoordinates(row, rows));
+  const namingRows = rows.filter((row) => !hasDecimalPair(row) && namesCoordinates(row));
+  const fittingRows = namingRows.filter((row) => precedesItsCoordinates(row, rows));
 
   const header =
     findWidestRow(fittingRows.filter((row) => !isCommentRow(row))) ??
@@ -95,16 +103,20 @@ function findWidestRow(rows: readonly Row[]): Row | undefined {
   return rows[widths.indexOf(Math.max(...widths))];
 }
 
-function hasNumericCoordinates(header: Row, rows: readonly Row[]): boolean {
+/** A title can hold numbers too, so the data starts where the header's own columns are numeric. */
+function precedesItsCoordinates(header: Row, rows: readonly Row[]): boolean {
   const { lon, lat } = findHeaderCoordinates(header) ?? {};
-  return rows.some((row) => isNumber(getCell(row, lon)) && isNumber(getCell(row, lat)));
+  const dataIndex = rows.findIndex(
+    (row) => !isCommentRow(row) && isNumber(getCell(row, lon)) && isNumber(getCell(row, lat)),
+  );
+  return dataIndex > rows.indexOf(header);
 }
 
-/** A data row with faulty coordinates has digits or empty cells, and is no header. */
+/** A data row with faulty coordinates has numbers or empty cells, and is no header. */
 function isTextAboveEveryCell(row: Row, dataRow: Row): boolean {
   return (
     !isCommentRow(row) &&
-    dataRow.every((cell, index) => cell.trim() === '' || /^\D+$/.test(getCell(row, index)))
+    dataRow.every((cell, index) => cell.trim() === '' || COLUMN_NAME.test(getCell(row, index)))
   );
 }
 
@@ -133,10 +145,16 @@ function hasSplitDecimals(rows: readonly Row[], { columns, headerNames }: TableL
   return splitRows.length > rows.length / 2;
 }
 
-/** `7,48.1,11.5` would be read as longitude 7; which of the two others is the longitude is open. */
-function hasCoordinatesElsewhere(rows: readonly Row[], { columns }: TableLayout): boolean {
-  const hasDecimalsInBoth = [columns.lon, columns.lat].every((index) =>
+/**
+ * `7,48.1,11.5` would be read as longitude 7, and an identifier and a limit as a position. Whole
+ * numbers count as coordinates only in a file without a header and without better candidates.
+ */
+function hasCoordinatesElsewhere(rows: readonly Row[], table: TableLayout): boolean {
+  const { columns, headerNames } = table;
+  const hasDecimalsByColumn = [columns.lon, columns.lat].map((index) =>
     rows.some((row) => hasDecimals(getCell(row, index))),
   );
-  return !hasDecimalsInBoth && rows.some(hasDecimalPair);
+  if (rows.length === 0 || !hasDecimalsByColumn.includes(false)) return false;
+  if (headerNames && !hasDecimalsByColumn.includes(true)) return true;
+  return rows.some((row) => hasDecimalPair(row) || hasPairInOneCell(row));
 }

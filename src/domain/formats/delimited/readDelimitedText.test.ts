@@ -17,6 +17,11 @@ describe('the same row in different layouts', () => {
     ['a header with latitude first', 'Name,Latitude,Longitude\nBridge,48.1,11.5'],
     ['a header with units', 'Latitude (deg),Longitude (deg),Title\n48.1,11.5,Bridge'],
     ['a German header', 'Breitengrad;Längengrad;Bezeichnung\n48,1;11,5;Bridge'],
+    ['a header of joined words', 'gpslat,gpslon,name\n48.1,11.5,Bridge'],
+    ['a header with digits', 'LATITUDE84,LONGITUDE84,NAME\n48.1,11.5,Bridge'],
+    ['a header of compass points', 'North,East,Name\n48.1,11.5,Bridge'],
+    ['a Czech header', 'Název;Zeměpisná šířka;Zeměpisná délka\nBridge;48,1;11,5'],
+    ['a Ukrainian header', 'Назва;Широта;Довгота\nBridge;48,1;11,5'],
     ['a header with an unknown name column', 'lat,lon,camera\n48.1,11.5,Bridge'],
     ['a header in an unknown language', 'pituus,leveys,nimi\n11.5,48.1,Bridge'],
     ['a header in a comment', '# Columns: lat, lon, name\n48.1,11.5,Bridge'],
@@ -31,11 +36,22 @@ describe('the same row in different layouts', () => {
   test.each([
     ['a comment about coordinates', '# Sorted by latitude, then longitude\n11.5,48.1,Bridge'],
     ['a title about coordinates', 'By latitude, longitude\nlon,lat,name\n11.5,48.1,Bridge'],
+    ['a title with two decimals', 'Version;1,2;Month;01.2026\nlat;lon;name\n48,1;11,5;Bridge'],
     ['a comment that starts with the delimiter', '; lon; lat; name\n11.5;48.1;Bridge'],
     ['a long licence', `${'# licence\n'.repeat(300)}lat;lon;name\n48,1;11,5;Bridge`],
   ])('below %s', (_layout, text) => {
     expect(readWholeFile('list.csv', text).points).toEqual([BRIDGE]);
   });
+});
+
+test('whole degrees are coordinates in a file without a header', () => {
+  expect(readWholeFile('list.txt', '11|48|Bridge').points).toMatchObject([{ lon: 11, lat: 48 }]);
+});
+
+test('the German words for length and width yield to columns that name the coordinates', () => {
+  const { points } = readWholeFile('list.csv', 'Länge;Breite;GPS Lat;GPS Lon\n3,5;2,5;48,1;11,5');
+
+  expect(points).toMatchObject([{ lon: 11.5, lat: 48.1 }]);
 });
 
 describe('skipped rows', () => {
@@ -80,6 +96,11 @@ describe('ambiguous files give no points and say why', () => {
     ['an identifier before the coordinates', '7,48.1,11.5\n8,48.2,11.6', /Choose the longitude/],
     ['unquoted decimal commas', '11,5,48,1,Bridge', /both the columns and the decimals/],
     ['decimal commas under a header', 'lon,lat,name\n11,5,48,1,Bridge', /and the decimals/],
+    ['a UTM zone in the second column', 'No,Zone,E,N\n1,44,413954,2809536', /Choose the longitude/],
+    ['a position in one cell', 'id;limit;geo_point_2d\n1;50;48.1,11.5', /share one column/],
+    ['a position in one cell, without a header', '1,50,"(48.1, 11.5)"', /share one column/],
+    ['a Google My Maps table', 'WKT,name\n"POINT (11.5 48.1)",Bridge', /share one column/],
+    ['latitude first, west of 90°', '37.4,-122.1,Gate', /wrong way round/],
     ['projected metres', 'x,y\n288075.46,4601625.06', /projected metres/],
     ['degrees and minutes', 'lat;lon\n48°06′N;11°30′E', /decimal degrees/],
   ])('%s', (_layout, text, reason) => {

@@ -38,6 +38,24 @@ describe('GPX', () => {
     expect(points).toMatchObject([{ note: 'North', extra: 'Fixed' }]);
   });
 
+  test.each([
+    ['nested', '<extensions><name>Other</name></extensions>'],
+    ['foreign', '<x:name>Other</x:name>'],
+  ])('a %s name element is not the name', (_kind, markup) => {
+    const body = `<wpt lat="1" lon="2"><name>Gate</name>${markup}</wpt>`;
+
+    expect(getNames(readGpx(body))).toEqual(['Gate']);
+  });
+
+  test('plain and escaped names stay with their waypoints across chunks', () => {
+    const names = Array.from({ length: 1000 }, (_, index) => `${index}${index % 3 ? '' : ' &'}`);
+    const waypoints = names.map(
+      (name) => `<wpt lat="1" lon="2"><name>${name.replace('&', '&amp;')}</name></wpt>`,
+    );
+
+    expect(getNames(readGpx(waypoints.join('')))).toEqual(names);
+  });
+
   test('a waypoint without a latitude is skipped with its ordinal', () => {
     expect(readGpx('<wpt lat="1" lon="2"/><wpt lon="2"/>').skippedRows).toEqual([
       { row: 2, reason: 'latitude missing' },
