@@ -111,7 +111,8 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     justifyContent: 'space-between',
     columnGap: 12,
+    marginBottom: -4,
   },
   label: { flexShrink: 1 },
-  slider: { height: MIN_TARGET_SIZE, marginTop: -4 },
+  slider: { height: MIN_TARGET_SIZE },
 });
