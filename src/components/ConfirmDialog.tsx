@@ -4,6 +4,7 @@ import { RADII } from '../theme/metrics';
 import { ActionButton } from './ActionButton';
 import { AppText } from './AppText';
 import { Card } from './Card';
+import { useClosingAction } from './hooks/useClosingAction';
 import { ModalOverlay } from './ModalOverlay';
 
 interface ConfirmDialogProps {
@@ -19,6 +20,7 @@ interface ConfirmDialogProps {
 /** Asks before a destructive action. It is open while it is mounted. */
 export function ConfirmDialog(props: ConfirmDialogProps): ReactElement {
   const { title, message, confirmLabel, cancelLabel = 'Cancel', onConfirm, onClose } = props;
+  const closeAndRun = useClosingAction(onClose);
   return (
     <ModalOverlay placement="center" onClose={onClose}>
       <Card role="alertdialog" testID="confirm-dialog" style={styles.dialog}>
@@ -37,10 +39,7 @@ export function ConfirmDialog(props: ConfirmDialogProps): ReactElement {
             <ActionButton
               label={confirmLabel}
               variant="danger"
-              onPress={() => {
-                onClose();
-                onConfirm();
-              }}
+              onPress={() => closeAndRun(onConfirm)}
               style={styles.action}
             />
           </View>

@@ -1,16 +1,21 @@
-import { useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, type ScrollViewProps } from 'react-native';
+import { useState, type ComponentProps, type ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useColors } from '../theme/theme';
 
+type PageScrollViewProps = Omit<ComponentProps<typeof ScrollView>, 'style'>;
+
 /** Scrolls the content below a fixed header, and draws a divider while some is hidden under it. */
-export function PageScrollView(props: Omit<ScrollViewProps, 'style' | 'onScroll'>): ReactElement {
+export function PageScrollView({ onScroll, ...props }: PageScrollViewProps): ReactElement {
   const colors = useColors();
   const [isScrolled, setIsScrolled] = useState(false);
   return (
     <ScrollView
       {...props}
       scrollEventThrottle={16}
-      onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
+      onScroll={(event) => {
+        setIsScrolled(event.nativeEvent.contentOffset.y > 0);
+        onScroll?.(event);
+      }}
       style={[styles.scroller, { borderColor: isScrolled ? colors.border : colors.page }]}
     />
   );

@@ -54,6 +54,8 @@ function Snackbar({
           label={label}
           style={styles.action}
           onPress={() => {
+            // A second tap can arrive before the snackbar has unmounted.
+            if (snackbar.getState().message !== message) return;
             snackbar.dismiss();
             onPress();
           }}

@@ -45,7 +45,7 @@ test('import on the full tier', async ({ page }) => {
   await openFile(page, 'radars-france.csv', FRENCH_LIST);
   await captureWhenShown(page, 'points ready', 'preview');
   await pressButton(page, /see why/);
-  await captureWhenShown(page, /latitude out of range/i, 'skipped');
+  await captureWhenShown(page, 'latitude out of range', 'skipped');
   await pressButton(page, 'Close');
   await pressButton(page, /^Columns/);
   await captureWhenShown(page, 'Use these columns', 'columns');

@@ -57,6 +57,10 @@ test('list', async ({ page }) => {
 
   await search(page, 'lat > 45 and lon < 10');
   await captureScreen(page, 'list-06-result');
+  await pressButton(page, 'More');
+  await pressButton(page, 'Keep only these');
+  await captureScreen(page, 'list-06-result-keep');
+  await pressButton(page, 'Cancel');
   await pressButton(page, 'Alert only these');
   await captureScreen(page, 'list-07-alert-only');
   await pressButton(page, 'Alert all');

@@ -45,7 +45,11 @@ export function DuplicatesPlaceholder(props: DuplicatesPlaceholderProps): ReactE
         title="No points to compare"
         message="Import your lists, then come back to remove the points that they share."
       >
-        <ActionButton label="Import a file" onPress={() => navigation.navigate('Import')} />
+        <ActionButton
+          label="Import a file"
+          icon="tray-arrow-down"
+          onPress={() => navigation.navigate('Import')}
+        />
       </EmptyState>
     );
   }

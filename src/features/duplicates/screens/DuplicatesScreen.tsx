@@ -51,5 +51,5 @@ export function DuplicatesScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingTop: 4, paddingHorizontal: PAGE_PADDING, paddingBottom: 24 },
+  content: { paddingTop: 4, paddingHorizontal: PAGE_PADDING, paddingBottom: 40 },
 });

@@ -13,7 +13,7 @@ import { applyOpacity, GRADIENTS } from '../../../theme/colors';
 import { useColors } from '../../../theme/theme';
 import { useLocationBlocker } from '../../permissions/hooks/useLocationBlocker';
 
-const DIAMETER_TO_SCREEN_HEIGHT = 0.145;
+const DIAMETER_TO_SCREEN_HEIGHT = 0.138;
 const MIN_DIAMETER = 88;
 /** How far the halo reaches beyond the button, as a fraction of its diameter. */
 const HALO_GROWTH = 0.2;

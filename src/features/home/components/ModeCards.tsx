@@ -106,7 +106,7 @@ function ModeCard({ icon, color, title, subtitle, isOn, onPress }: ModeCardProps
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 12 },
   cell: { flex: 1 },
-  card: { flexGrow: 1, gap: 2, padding: 14 },
+  card: { flexGrow: 1, gap: 2, paddingHorizontal: 14, paddingVertical: 12 },
   header: {
     flexDirection: 'row',
     alignItems: 'center',

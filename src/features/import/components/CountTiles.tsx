@@ -19,17 +19,18 @@ export function CountTiles({ tiles }: { readonly tiles: readonly CountTileProps[
   return (
     <View style={styles.tiles}>
       {tiles.map((tile) => (
-        <CountTile key={tile.label} {...tile} />
+        <CountTile key={tile.label} {...tile} isNarrow={tiles.length === 3} />
       ))}
     </View>
   );
 }
 
-function CountTile({ count, label, tone, onPress }: CountTileProps): ReactElement {
+function CountTile(props: CountTileProps & { readonly isNarrow: boolean }): ReactElement {
+  const { count, label, tone, onPress, isNarrow } = props;
   const colors = useColors();
   const textColor = count === 0 ? 'secondaryText' : (`${tone}Text` as const);
   const backgroundColor = count === 0 ? colors.fill : colors[`${tone}Tint`];
-  const style = [styles.tile, { backgroundColor }];
+  const style = [styles.tile, isNarrow && styles.narrowTile, { backgroundColor }];
   const accessibleLabel = `${formatInteger(count)} ${label}`;
   const content = (
     <>
@@ -62,5 +63,7 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
     borderRadius: RADII.control,
   },
+  // Three tiles share a row while their texts fit.
+  narrowTile: { flexBasis: 'auto', minWidth: '28%' },
   count: { fontSize: 24 },
 });

@@ -56,7 +56,7 @@ export function BackgroundSetupScreen(): ReactElement {
       />
       <Section
         label="What it needs"
-        footnote="Your position never leaves the phone for alerts. Background mode never starts by itself, not even after a restart."
+        footnote="Your position never leaves the phone for alerts. Background never starts by itself, not even after a restart."
       >
         <RequirementRow
           icon="crosshairs-gps"

@@ -99,7 +99,7 @@ function useStatus(): Status {
     return {
       icon: 'bell-off',
       tone: 'danger',
-      title: 'Background is off',
+      title: 'Background alerts are off',
       message: stopMessage,
       action: (
         <SquareButton

@@ -72,7 +72,7 @@ export function UpgradeHero({ icon, title, message }: UpgradeHeroProps): ReactEl
 
 const styles = StyleSheet.create({
   hero: { borderRadius: RADII.hero, padding: 20, gap: 6, overflow: 'hidden' },
-  illustration: { height: 104, alignItems: 'center', justifyContent: 'center' },
+  illustration: { height: 92, alignItems: 'center', justifyContent: 'center' },
   circle: {
     position: 'absolute',
     borderRadius: 999,
