@@ -1,4 +1,3 @@
-import { readFileSync } from 'node:fs';
 import { loadLibrary } from './inspect/loadLibrary';
 import { parseReplayArguments } from './replay/parseReplayArguments';
 import { parseTrace } from './replay/parseTrace';
@@ -7,7 +6,7 @@ import { readInputFile, runCommand } from './runCommand';
 
 runCommand(async (args) => {
   const { pointsPath, tracePath, ...options } = parseReplayArguments(args);
-  const trace = parseTrace(readFileSync(tracePath, 'utf8'));
+  const trace = parseTrace(new TextDecoder().decode(readInputFile(tracePath).bytes));
   const { points } = await loadLibrary(readInputFile(pointsPath), {});
   return `${JSON.stringify(await replayDrive(points, trace, options))}\n`;
 });

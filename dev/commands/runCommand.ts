@@ -2,6 +2,7 @@ import { readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 import { assertFileSize } from '../../src/domain/formats/limits';
 import type { PointFile } from '../../src/domain/formats/types';
+import { UserFacingError } from '../../src/domain/model/UserFacingError';
 
 /** Prints the command's output, or else its error message to standard error with exit code 1. */
 export function runCommand(createOutput: (args: string[]) => Promise<string>): void {
@@ -20,6 +21,9 @@ export function runCommand(createOutput: (args: string[]) => Promise<string>): v
 }
 
 export function readInputFile(filePath: string): PointFile {
-  assertFileSize(statSync(filePath).size);
+  const stats = statSync(filePath, { throwIfNoEntry: false });
+  if (!stats) throw new UserFacingError(`The file "${filePath}" does not exist.`);
+  if (stats.isDirectory()) throw new UserFacingError(`"${filePath}" is a directory, not a file.`);
+  assertFileSize(stats.size);
   return { name: path.basename(filePath), bytes: readFileSync(filePath) };
 }
