@@ -178,6 +178,26 @@ test('a file with a misleading extension fails, then reads in a chosen format', 
   expect(screen.getByRole('button', { name: 'Import 2 points' })).toBeEnabled();
 });
 
+test('Show map on the summary fits the imported points, wherever the driver is', async () => {
+  const context = await renderImportScreen();
+  await act(() => context.services.drive.setState({ fix: { lat: 52, lon: 4, at: 0 } }));
+  await importFile(context, 'cameras.txt', '-9.14|38.72|Lisbon');
+
+  await pressControl('Show map');
+
+  expect(await screen.findByRole('heading', { name: 'Lisbon' })).toBeOnTheScreen();
+});
+
+test('Show list on the summary clears a search that would hide the imported points', async () => {
+  const context = await renderImportScreen();
+  context.services.search.setQuery('lat > 50');
+  await importFile(context, 'cameras.txt', '-9.14|38.72|Lisbon');
+
+  await pressControl('Show list');
+
+  expect(await screen.findByText('Lisbon')).toBeOnTheScreen();
+});
+
 test('Undo on the summary removes the imported points', async () => {
   const context = await renderImportScreen();
   await importFile(context, 'list.txt', createListText(3));

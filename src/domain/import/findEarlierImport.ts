@@ -10,7 +10,7 @@ const MIN_CATEGORY_SHARE = 2 / 3;
 
 export interface EarlierImport {
   readonly categoryId: string;
-  /** True when each holds most of the other's positions; false when only one does. */
+  /** True when the file can replace the category's points; false when it can only add to them. */
   readonly isUpdate: boolean;
 }
 
@@ -40,16 +40,18 @@ export function* findEarlierImport(
   );
   if (update) return { categoryId: update.categoryId, isUpdate: true };
 
-  const part = overlaps.find((overlap) => {
-    // A category that the tier limit cut short holds no more of the file than there is room for.
-    const importableCount = Math.min(
-      fileKeys.size,
-      countFreeSlots(library) + overlap.importedCount,
-    );
-    const holdsFile = overlap.sharedPositionKeys.size > importableCount * MIN_FILE_SHARE;
-    return holdsFile || isCoveredByFile(overlap);
-  });
-  return part && { categoryId: part.categoryId, isUpdate: false };
+  // A category that the tier limit cut short holds no more of the file than there is room for.
+  const countImportable = ({ importedCount }: CategoryOverlap): number =>
+    Math.min(fileKeys.size, countFreeSlots(library) + importedCount);
+  const part = overlaps.find(
+    (overlap) =>
+      overlap.sharedPositionKeys.size > countImportable(overlap) * MIN_FILE_SHARE ||
+      isCoveredByFile(overlap),
+  );
+  if (!part) return undefined;
+  // Replace with a truncated file could exchange the user's area for another.
+  const isUpdate = isCoveredByFile(part) && countImportable(part) === fileKeys.size;
+  return { categoryId: part.categoryId, isUpdate };
 }
 
 function isCoveredByFile({ importedCount, sharedImportedCount }: CategoryOverlap): boolean {

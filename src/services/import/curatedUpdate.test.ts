@@ -124,13 +124,23 @@ test('an edited limit outlasts a change to the same point in the list', async ()
   expect(getPoint('Tunnel').speedLimitKmh).toBe(70);
 });
 
+test('a list that the tier limit cut short keeps its area when there is no fix', async () => {
+  context = await startServices();
+  const region = { name: 'East', s: 44, w: 9.5, n: 46, e: 11 };
+  await importText(context, 'january.txt', createListText(1000), { region });
+
+  await openText(context, 'february.txt', createListText(1000));
+
+  expect(getPreview(context).plan.counts).toMatchObject({ unchanged: 50, removed: 0 });
+});
+
 describe('a list that was cut to one area', () => {
   beforeEach(() => {
     context.services.pointEditor.delete(getPoints().slice(4));
   });
 
-  test('is not doubled by the whole file', async () => {
-    await importText(context, 'february.txt', createListText(10));
+  test('is not doubled by the whole file, even under other names', async () => {
+    await importText(context, 'february.txt', createListText(10).replaceAll('Camera', 'Radar'));
 
     expect(getCategoryNames()).toEqual(Array<string>(10).fill('January'));
   });

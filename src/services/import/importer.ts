@@ -1,5 +1,5 @@
 import { createStore } from 'zustand/vanilla';
-import { canRunPlan } from '../../domain/import/importPlan';
+import { canRunPlan, type ImportMode } from '../../domain/import/importPlan';
 import { getUserMessage } from '../../domain/model/UserFacingError';
 import type { InputFile } from '../../platform/FileAccess';
 import type { ReadonlyStore } from '../../store/ReadonlyStore';
@@ -116,9 +116,9 @@ export function createImporter(core: CoreServices): Importer {
   }
 
   /** A file that the tier limit cut short is kept, so that an upgrade can offer the rest of it. */
-  function showSummary(summary: ImportSummary): void {
+  function showSummary(summary: ImportSummary, mode: ImportMode): void {
     if (summary.counts.overLimit === 0) buildPreview = undefined;
-    const choices = { ...getState().choices, categoryName: summary.categoryName };
+    const choices = { ...getState().choices, categoryName: summary.categoryName, mode };
     setState({ status: 'done', summary, choices, preview: undefined });
   }
 
@@ -162,7 +162,7 @@ export function createImporter(core: CoreServices): Importer {
         snackbar.show({ text: IMPORT_FAILURE_MESSAGE });
       });
       if (task.signal.aborted) return;
-      if (summary) showSummary(summary);
+      if (summary) showSummary(summary, preview.plan.mode);
       else returnToPreview();
     },
 

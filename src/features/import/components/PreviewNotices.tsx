@@ -16,9 +16,8 @@ export function PreviewNotices({ preview, onChooseRegion }: PreviewNoticesProps)
   const { importer } = useServices();
   const { plan, result, earlierImport, pointCount } = preview;
   const { region } = preview.choices;
-  // A list that was cut to one country is an update again once the file is cut to it too.
-  const offersRegion =
-    !region && plan.counts.overLimit === 0 && plan.counts.added > plan.counts.unchanged;
+  // The user may have cut the list to one country, and not want the others back.
+  const offersRegion = !region && plan.counts.overLimit === 0 && plan.counts.added > pointCount / 2;
   return (
     <>
       {result.pointCount === 0 && (
