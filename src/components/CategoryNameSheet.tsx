@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import type { Category } from '../domain/model/category';
 import { validateCategoryName } from '../domain/model/categoryRules';
 import { ActionButton } from './ActionButton';
+import { useClosingAction } from './hooks/useClosingAction';
 import { useLibrary } from './hooks/useServices';
 import { Sheet } from './Sheet';
 import { TextField } from './TextField';
@@ -18,6 +19,7 @@ interface CategoryNameSheetProps {
 
 export function CategoryNameSheet(props: CategoryNameSheetProps): ReactElement {
   const { category, initialName, onSubmit, onClose } = props;
+  const closeAndRun = useClosingAction(onClose);
   const categories = useLibrary((state) => state.categories);
   const [name, setName] = useState(category?.name ?? initialName ?? '');
   const [hasSubmitted, setHasSubmitted] = useState(false);
@@ -28,9 +30,7 @@ export function CategoryNameSheet(props: CategoryNameSheetProps): ReactElement {
 
   function submitName(): void {
     setHasSubmitted(true);
-    if (error !== undefined) return;
-    onClose();
-    onSubmit(name.trim());
+    if (error === undefined) closeAndRun(() => onSubmit(name.trim()));
   }
 
   return (

@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
+import { useClosingAction } from './hooks/useClosingAction';
 import { OptionRow } from './OptionRow';
 import type { RowContentProps } from './Row';
 import { Sheet } from './Sheet';
@@ -19,6 +20,7 @@ interface OptionSheetProps<TValue> {
 
 export function OptionSheet<TValue>(props: OptionSheetProps<TValue>): ReactElement {
   const { title, options, selectedValue, onSelect, onClose, footer } = props;
+  const closeAndRun = useClosingAction(onClose);
   return (
     <Sheet title={title} onClose={onClose} footer={footer}>
       {options.map(({ value, ...content }, index) => (
@@ -26,10 +28,7 @@ export function OptionSheet<TValue>(props: OptionSheetProps<TValue>): ReactEleme
           key={index}
           {...content}
           isSelected={value === selectedValue}
-          onPress={() => {
-            onClose();
-            onSelect(value);
-          }}
+          onPress={() => closeAndRun(() => onSelect(value))}
         />
       ))}
     </Sheet>

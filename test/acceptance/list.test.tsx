@@ -140,6 +140,18 @@ test('Select all and Delete remove only the result', async () => {
   expect(services.library.getPoints().map(({ name }) => name)).toEqual(['Delft', 'Vienna']);
 });
 
+test('Keep only these deletes every point outside the result', async () => {
+  await openList();
+  await typeQuery('lat > 45 and lon < 10');
+
+  await pressControl('More');
+  await pressControl('Keep only these');
+  await pressControl('Delete 2 other points');
+
+  expect(getRowNames()).toEqual(['Delft', 'Lyon']);
+  expect(screen.getByText('2/500')).toBeOnTheScreen();
+});
+
 test('an action spares a selected point that the search hides', async () => {
   await openList();
   await selectRow('Lyon');

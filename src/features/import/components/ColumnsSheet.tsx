@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { ActionButton } from '../../../components/ActionButton';
+import { useClosingAction } from '../../../components/hooks/useClosingAction';
 import { OptionSheet, type Option } from '../../../components/OptionSheet';
 import { Row } from '../../../components/Row';
 import { Sheet } from '../../../components/Sheet';
@@ -21,6 +22,7 @@ export function ColumnsSheet(props: ColumnsSheetProps): ReactElement {
   const { table, initialColumns, onApply, onClose } = props;
   const [columns, setColumns] = useState(initialColumns);
   const [editedRole, setEditedRole] = useState<ColumnRole>();
+  const closeAndRun = useClosingAction(onClose);
 
   if (editedRole) {
     return (
@@ -35,8 +37,7 @@ export function ColumnsSheet(props: ColumnsSheetProps): ReactElement {
   }
 
   function applyColumns(): void {
-    onClose();
-    onApply(columns);
+    closeAndRun(() => onApply(columns));
   }
 
   return (

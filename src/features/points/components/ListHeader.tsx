@@ -7,6 +7,7 @@ import { POINT_LIMIT_BY_TIER } from '../../../domain/model/tier';
 import { formatInteger } from '../../../domain/text/format';
 import { useIsCompact } from '../hooks/useIsCompact';
 import { useOpenSheet } from '../hooks/useOpenSheet';
+import { KeepResultDialog } from './KeepResultDialog';
 import { ListMenuSheet } from './ListMenuSheet';
 import { SortSheet } from './SortSheet';
 
@@ -21,8 +22,9 @@ export function ListHeader(props: ListHeaderProps): ReactElement {
   const { rowCount, isFiltered, onStartSelection } = props;
   const isCompact = useIsCompact();
   const countText = useCountText(isFiltered ? rowCount : undefined);
-  const { sheetName, openSheet, closeSheet } = useOpenSheet<'sort' | 'menu'>();
+  const { sheetName, openSheet, closeSheet } = useOpenSheet<'sort' | 'menu' | 'keepResult'>();
   const hasRows = rowCount > 0;
+  const hasHiddenPoints = useLibrary(({ pointCount }) => isFiltered && rowCount < pointCount);
   const subtitle = (
     <AppText variant="caption" color="secondaryText" aria-live="polite" maxFontSizeMultiplier={1.4}>
       {countText}
@@ -43,9 +45,11 @@ export function ListHeader(props: ListHeaderProps): ReactElement {
       {sheetName === 'menu' && (
         <ListMenuSheet
           onStartSelection={hasRows ? onStartSelection : undefined}
+          onKeepResult={hasRows && hasHiddenPoints ? () => openSheet('keepResult') : undefined}
           onClose={closeSheet}
         />
       )}
+      {sheetName === 'keepResult' && <KeepResultDialog onClose={closeSheet} />}
     </PageHeader>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/AppText';
+import { useClosingAction } from '../../../components/hooks/useClosingAction';
 import { useSetting } from '../../../components/hooks/useServices';
 import { Row } from '../../../components/Row';
 import { Sheet } from '../../../components/Sheet';
@@ -14,6 +15,7 @@ interface QueryHelpSheetProps {
 
 export function QueryHelpSheet({ onSelect, onClose }: QueryHelpSheetProps): ReactElement {
   const examples = getQueryExamples(useSetting('units'));
+  const closeAndRun = useClosingAction(onClose);
   return (
     <Sheet title="How to search" onClose={onClose}>
       <AppText color="secondaryText" style={styles.paragraph}>
@@ -25,10 +27,7 @@ export function QueryHelpSheet({ onSelect, onClose }: QueryHelpSheetProps): Reac
           icon={icon}
           title={description}
           subtitle={query}
-          onPress={() => {
-            onClose();
-            onSelect(query);
-          }}
+          onPress={() => closeAndRun(() => onSelect(query))}
         />
       ))}
       <AppText variant="caption" color="secondaryText" style={styles.paragraph}>

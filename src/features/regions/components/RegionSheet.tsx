@@ -3,6 +3,7 @@ import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { EmptyState } from '../../../components/EmptyState';
+import { useClosingAction } from '../../../components/hooks/useClosingAction';
 import { useIsOnline } from '../../../components/hooks/useIsOnline';
 import { Notice } from '../../../components/Notice';
 import { Sheet } from '../../../components/Sheet';
@@ -24,6 +25,7 @@ interface RegionSheetProps {
 
 export function RegionSheet({ points, onSelect, onClose }: RegionSheetProps): ReactElement {
   const isOnline = useIsOnline();
+  const closeAndRun = useClosingAction(onClose);
   const listRef = useRef<FlashListRef<RegionMatch>>(null);
   const [text, setText] = useState('');
   const matches = useRegionSearch(text, points);
@@ -34,8 +36,7 @@ export function RegionSheet({ points, onSelect, onClose }: RegionSheetProps): Re
   }
 
   function selectRegion(region: Region): void {
-    onClose();
-    onSelect(region);
+    closeAndRun(() => onSelect(region));
   }
 
   const header = (
