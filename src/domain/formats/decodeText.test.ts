@@ -50,5 +50,7 @@ test('a chosen encoding overrides detection', () => {
 });
 
 test('an encoding that the device lacks is named in the error', () => {
-  expect(() => decodeBytes(Buffer.from('text'), 'utf-32')).toThrow(/utf-32 encoding can’t be read/);
+  expect(() => decodeBytes(Buffer.from('text'), 'utf-32')).toThrow(
+    /utf-32 encoding cannot be read/,
+  );
 });

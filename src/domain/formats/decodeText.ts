@@ -42,7 +42,7 @@ function createDecoder(encoding: string | undefined): TextDecoder {
     return new TextDecoder(encoding);
   } catch {
     throw new UserFacingError(
-      `Text in the ${String(encoding)} encoding can’t be read. Choose another encoding, or save the file as UTF-8.`,
+      `Text in the ${String(encoding)} encoding cannot be read. Choose another encoding, or save the file as UTF-8.`,
     );
   }
 }

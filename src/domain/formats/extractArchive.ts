@@ -80,6 +80,6 @@ function translateZipErrors<TResult>(callZipLibrary: () => TResult): TResult {
 
 function createDamageError(): UserFacingError {
   return new UserFacingError(
-    'This archive can’t be unpacked: it is cut off, damaged or password-protected. Download it again, or unpack it first.',
+    'This archive cannot be unpacked: it is cut off, damaged or password-protected. Download it again, or unpack it first.',
   );
 }

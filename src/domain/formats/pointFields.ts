@@ -24,6 +24,7 @@ const ANY_DIRECTION: Direction = { isBidirectional: false };
 const SPEED_WITH_UNIT = /^([\d.,]+)\s*(\D+)$/;
 /** Garmin's convention. Posted limits are multiples of 5, unlike most "Main St@42 Ave" numbers. */
 const LIMIT_IN_NAME = /@(\d{1,2}[05])(?: ?(mph|km\/?h|kph))?(?=$|[\s)\]])/i;
+const LIMIT_AS_NAME = /^(?:max|average) (\d{1,2}[05])$/i;
 /** Line breaks and the other control characters, except the tab. */
 const CONTROL_CHARACTER = /[^\t -\uffff]/;
 const CONTROL_CHARACTER_RUNS = new RegExp(`${CONTROL_CHARACTER.source}+`, 'g');
@@ -53,6 +54,12 @@ export function findSpeedLimitInName(name: string): SpeedLimit | undefined {
   if (!match) return undefined;
   const unitText = match[2];
   return createSpeedLimit(Number(match[1]), unitText ? findSpeedUnits(unitText) : undefined);
+}
+
+/** OV2 has no limit field, so camera lists name their points "max 70" or "average 70". */
+export function parseSpeedLimitName(name: string): SpeedLimit | undefined {
+  const match = LIMIT_AS_NAME.exec(name);
+  return match ? createSpeedLimit(Number(match[1]), undefined) : undefined;
 }
 
 function createSpeedLimit(speed: number, units: Units | undefined): SpeedLimit {

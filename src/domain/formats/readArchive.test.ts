@@ -85,11 +85,11 @@ test('an archive that expands to more than 128 MB is refused in the first step',
 test('an archive that expands past the size it states is refused in the first step', () => {
   const file = { name: 'bomb.zip', bytes: createMisstatedArchive(1000) };
 
-  expect(() => readPointFile(file, {}, jest.fn()).next()).toThrow(/can’t be unpacked/);
+  expect(() => readPointFile(file, {}, jest.fn()).next()).toThrow(/cannot be unpacked/);
 });
 
 test('a member that is shorter than the size it states is refused', () => {
   const file = { name: 'short.zip', bytes: createMisstatedArchive(20_000_001) };
 
-  expect(() => completeJob(readPointFile(file, {}, jest.fn()))).toThrow(/can’t be unpacked/);
+  expect(() => completeJob(readPointFile(file, {}, jest.fn()))).toThrow(/cannot be unpacked/);
 });

@@ -60,7 +60,7 @@ function readText(
   }
   if (format !== detectTextFormat(text)) {
     throw new UserFacingError(
-      `The content of this file doesn’t match the format “${getFormatLabel(format)}”. Choose another format, or download the file again.`,
+      `The content of this file does not match the format “${getFormatLabel(format)}”. Choose another format, or download the file again.`,
     );
   }
   if (format === 'native') return readNativeFile(text, collector);

@@ -7,7 +7,7 @@ const DECIMAL_NUMBER = /^\s*[+\-\u2212]?(?:\d+(?:[.,]\d*)?|[.,]\d+)(?:e[+-]?\d+)
 export function parseDecimal(text: string): number | undefined {
   const value = Number(text);
   // Only a decimal literal gives a finite non-integer, so most coordinates skip the slow pattern.
-  if (value % 1 > 0 || value % 1 < 0) return value;
+  if (Number.isFinite(value) && !Number.isInteger(value)) return value;
   if (!DECIMAL_NUMBER.test(text)) return undefined;
   return Number.isNaN(value) ? Number(text.replace(',', '.').replace('\u2212', '-')) : value;
 }

@@ -3,6 +3,7 @@ import type { PointSource } from '../../model/point';
 import { UserFacingError } from '../../model/UserFacingError';
 import { decodeText } from '../decodeText';
 import type { PointCollector } from '../PointCollector';
+import { parseSpeedLimitName } from '../pointFields';
 
 const UNITS_PER_DEGREE = 100_000;
 const LINE_FEED = 0x0a;
@@ -67,7 +68,7 @@ export class RecordList {
         const lon = this.view.getInt32(coordinateOffset, true) / UNITS_PER_DEGREE;
         const lat = this.view.getInt32(coordinateOffset + 4, true) / UNITS_PER_DEGREE;
         const name = names.text.slice(nameIndex, nameEndIndex);
-        collector.addEntry(row, { lon, lat, name }, source);
+        collector.addEntry(row, { lon, lat, name, speedLimit: parseSpeedLimitName(name) }, source);
         nameIndex = nameEndIndex + 1;
       }
       collector.flushBatch();

@@ -57,3 +57,13 @@ describe('binary RUPI', () => {
     expect(() => readWholeFile('list.rupi', bytes)).toThrow(/0 of its 2 points/);
   });
 });
+
+test.each([
+  ['max 70', 70],
+  ['average 110', 110],
+  ['Max 70 Club', undefined],
+])('the OV2 name "%s" gives the speed limit %s', (name, speedLimitKmh) => {
+  const { points } = readWholeFile('list.ov2', encodeOv2([{ lon: 11.5, lat: 48.1, name }]));
+
+  expect(points.map((point) => point.speedLimitKmh)).toEqual([speedLimitKmh]);
+});

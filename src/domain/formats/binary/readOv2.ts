@@ -64,6 +64,6 @@ function readRecordSize(view: DataView, offset: number, type: number): number {
     );
   }
   throw new UserFacingError(
-    `This isn’t a readable OV2 file: it has an unknown record type ${type} at byte ${offset}. Check the format.`,
+    `This is not a readable OV2 file: it has an unknown record type ${type} at byte ${offset}. Check the format.`,
   );
 }

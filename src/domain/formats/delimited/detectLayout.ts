@@ -65,7 +65,7 @@ function findAmbiguity(
   }
   const isGuessed = !findHeaderCoordinates(table.headerNames ?? []);
   if (isGuessed && hasCoordinatesElsewhere(dataRows, table)) {
-    return 'This file doesn’t say which columns hold the coordinates. Choose the longitude and latitude columns.';
+    return 'This file does not say which columns hold the coordinates. Choose the longitude and latitude columns.';
   }
   return undefined;
 }

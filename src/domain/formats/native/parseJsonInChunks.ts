@@ -50,5 +50,5 @@ function tryParseJson(text: string): unknown {
 function parseJson(text: string): unknown {
   const value = tryParseJson(text);
   if (value !== undefined) return value;
-  throw new UserFacingError('This file is cut off or isn’t valid JSON. Export it again.');
+  throw new UserFacingError('This file is cut off or is not valid JSON. Export it again.');
 }

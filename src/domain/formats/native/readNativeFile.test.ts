@@ -59,7 +59,7 @@ test('a newer version asks for an update', () => {
 
 test('other JSON is refused', () => {
   expect(() => readWholeFile('a.geojson', '{"type":"FeatureCollection"}')).toThrow(
-    /isn’t a Roadcue export/,
+    /is not a Roadcue export/,
   );
 });
 

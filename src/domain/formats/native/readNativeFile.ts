@@ -37,7 +37,7 @@ function validateDocument(value: unknown): NativeDocument {
   }
   if (version !== NATIVE_FILE_VERSION || !Array.isArray(categories) || !Array.isArray(points)) {
     throw new UserFacingError(
-      `This JSON file isn’t a Roadcue export: it needs “version”: ${NATIVE_FILE_VERSION} and the lists “categories” and “points”. From other apps, export GPX, KML or CSV.`,
+      `This JSON file is not a Roadcue export: it needs “version”: ${NATIVE_FILE_VERSION} and the lists “categories” and “points”. From other apps, export GPX, KML or CSV.`,
     );
   }
   return { categories, points };

@@ -7,7 +7,10 @@ const MARKUP = /[<&\r]/;
 export interface XmlSelection {
   /** The repeated element, such as `wpt`. */
   readonly itemName: string;
-  /** The elements to read within an item, each with the name that its parent must have. */
+  /**
+   * The elements to read within an item, each with the name that its parent must have. Whatever
+   * their depth, they are delivered as children of the item.
+   */
   readonly parentNameByFieldName: ReadonlyMap<string, string>;
 }
 

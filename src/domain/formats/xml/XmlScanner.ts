@@ -83,7 +83,7 @@ export class XmlScanner {
     }
     if (text.startsWith('<!ENTITY', tagIndex)) {
       throw new UserFacingError(
-        'This file defines its own XML entities, which aren’t allowed. Export it again without them.',
+        'This file defines its own XML entities, which are not allowed. Export it again without them.',
       );
     }
     if (this.openTags.length > 0) throw this.createSyntaxError(tagIndex, 'a “<!” is misplaced');

@@ -34,14 +34,14 @@ export function createExtendedDataReader(): (placemark: XmlElement) => ExtendedD
   };
 
   return (placemark) => {
-    const extendedData = findChildren(placemark, 'ExtendedData')[0];
-    if (!extendedData) return {};
+    const fields = listFields(placemark);
+    if (fields.length === 0) return {};
     let extra = '';
     let speedLimit: SpeedLimit | undefined;
     let directionText = '';
     let directionType = '';
 
-    for (const { name, value } of listFields(extendedData)) {
+    for (const { name, value } of fields) {
       const { role, units } = getMeaning(name);
       const limit = role === 'speedLimit' ? parseSpeedLimit(value, units) : undefined;
       if (limit && !speedLimit) speedLimit = limit;
@@ -60,15 +60,13 @@ function detectMeaning(name: string): FieldMeaning {
   return { role, units: findSpeedUnits(name) };
 }
 
-function listFields(extendedData: XmlElement): DataField[] {
-  const fields = findChildren(extendedData, 'Data').map((data) => ({
-    name: data.attributes?.name ?? '',
-    value: getChildText(data, 'value'),
-  }));
-  for (const schemaData of findChildren(extendedData, 'SchemaData')) {
-    for (const data of findChildren(schemaData, 'SimpleData')) {
-      fields.push({ name: data.attributes?.name ?? '', value: getText(data) });
-    }
+function listFields(placemark: XmlElement): DataField[] {
+  const fields: DataField[] = [];
+  for (const data of findChildren(placemark, 'Data')) {
+    fields.push({ name: data.attributes?.name ?? '', value: getChildText(data, 'value') });
+  }
+  for (const data of findChildren(placemark, 'SimpleData')) {
+    fields.push({ name: data.attributes?.name ?? '', value: getText(data) });
   }
   return fields;
 }

@@ -10,7 +10,8 @@ const PLACEMARKS = {
   parentNameByFieldName: new Map([
     ['name', 'Placemark'],
     ['description', 'Placemark'],
-    ['ExtendedData', 'Placemark'],
+    ['Data', 'ExtendedData'],
+    ['SimpleData', 'SchemaData'],
     ['coordinates', 'Point'],
   ]),
 };
@@ -74,6 +75,6 @@ function describeEmptyFile(outerNames: ReadonlySet<string>): string {
     return 'This file only links to a map on the internet. Export that map again with its data, not as a network link.';
   }
   return outerNames.has('Placemark')
-    ? 'No placemark in this file is a point with valid coordinates. Lines, areas and addresses can’t be imported.'
+    ? 'No placemark in this file is a point with valid coordinates. Lines, areas and addresses cannot be imported.'
     : 'This KML file holds no placemarks.';
 }
