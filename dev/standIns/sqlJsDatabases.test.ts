@@ -6,7 +6,10 @@ import { createSqlJsDatabases } from './sqlJsDatabases';
 function openDatabase(savedFiles: Map<string, Uint8Array>): Promise<SqlDatabase> {
   return createSqlJsDatabases(() => initSqlJs(), {
     load: (fileName) => Promise.resolve(savedFiles.get(fileName)),
-    save: (fileName, bytes) => savedFiles.set(fileName, bytes),
+    save(fileName, bytes) {
+      savedFiles.set(fileName, bytes);
+      return Promise.resolve();
+    },
   }).open('a.db', 'documents');
 }
 

@@ -6,7 +6,7 @@ const DAMAGED_BYTE_COUNT = 4096;
 /** Keeps the databases in `documents` beyond the life of the page. */
 export interface DatabasePersistence {
   load(fileName: string): Promise<Uint8Array | undefined>;
-  save(fileName: string, bytes: Uint8Array): void;
+  save(fileName: string, bytes: Uint8Array): Promise<void>;
 }
 
 /** Runs before each statement. It throws to fail the statement, or returns a promise to delay it. */
@@ -83,12 +83,12 @@ export function createSqlJsDatabases(
       return run(file.database);
     }
 
-    function runWrite(sql: string, parameters?: SqlValue[]): Promise<void> {
-      return runStatement(sql, (database) => {
+    async function runWrite(sql: string, parameters?: SqlValue[]): Promise<void> {
+      await runStatement(sql, async (database) => {
         database.run(sql, parameters);
         getFile(fileName).isModified = true;
         if (persistence && isPersistent && !isInTransaction(database)) {
-          persistence.save(fileName, database.export());
+          await persistence.save(fileName, database.export());
         }
       });
     }
@@ -119,13 +119,12 @@ export function createSqlJsDatabases(
       return connect(sqlJs, fileName, isPersistent);
     },
 
-    rename(fileName, newFileName) {
+    async rename(fileName, newFileName) {
       const bytes = unloadFile(fileName);
       files.set(newFileName, { bytes });
       files.delete(fileName);
-      persistence?.save(newFileName, bytes);
-      persistence?.save(fileName, new Uint8Array());
-      return Promise.resolve();
+      await persistence?.save(newFileName, bytes);
+      await persistence?.save(fileName, new Uint8Array());
     },
 
     setInterceptor(value) {

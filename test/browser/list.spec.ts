@@ -1,11 +1,7 @@
-import { expect, type Page } from '@playwright/test';
-import { openPreview, openTab, test } from './preview';
+import { expect } from '@playwright/test';
+import { openPreview, openTab, pressButton, test } from './preview';
 
 const POINT_COUNT = 100_000;
-
-async function pressButton(page: Page, name: string): Promise<void> {
-  await page.getByRole('button', { name, exact: true }).last().click();
-}
 
 test.beforeEach(async ({ page }) => {
   await openPreview(page, { tier: 'full' });

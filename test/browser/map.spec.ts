@@ -1,17 +1,19 @@
 import { expect, type Page } from '@playwright/test';
-import { clickMarker, getCenter, getMarker, waitForTiles } from './mapPage';
+import {
+  clickMarker,
+  dragMouse,
+  getCenter,
+  getMarker,
+  STEP_COUNT,
+  waitForTiles,
+  type ScreenPosition,
+} from './mapPage';
 import { openPreview, openTab, test } from './preview';
 
 const CAMERA = { name: 'A13 Delft', lat: 52.02578, lon: 4.36073 };
 const CAMERA_MARKER = 'A13 Delft, Uncategorised';
 /** Longer than the surface's long press. */
 const HOLD_DURATION_MS = 900;
-const STEP_COUNT = 8;
-
-interface Position {
-  readonly x: number;
-  readonly y: number;
-}
 
 async function openMap(page: Page, points = [CAMERA]): Promise<void> {
   await openPreview(page);
@@ -33,17 +35,14 @@ function readTileKeys(page: Page): Promise<string[]> {
   return page.evaluate(() => window.roadcue.services.tiles.getState().tiles.map(({ key }) => key));
 }
 
-async function dragMouse(page: Page, from: Position, to: Position): Promise<void> {
-  await page.mouse.move(from.x, from.y);
-  await page.mouse.down();
-  await page.mouse.move(to.x, to.y, { steps: STEP_COUNT });
-  await page.mouse.up();
-}
-
 /** Moves one finger per path from its first position to its second. */
-async function dragFingers(page: Page, paths: [Position, Position][], holdMs = 0): Promise<void> {
+async function dragFingers(
+  page: Page,
+  paths: [ScreenPosition, ScreenPosition][],
+  holdMs = 0,
+): Promise<void> {
   const session = await page.context().newCDPSession(page);
-  const getTouchPoints = (fraction: number): (Position & { id: number })[] =>
+  const getTouchPoints = (fraction: number): (ScreenPosition & { id: number })[] =>
     paths.map(([from, to], id) => ({
       id,
       x: from.x + (to.x - from.x) * fraction,

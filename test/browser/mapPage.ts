@@ -1,6 +1,9 @@
 import type { Locator, Page } from '@playwright/test';
 
-interface ScreenPosition {
+/** The number of move events in one drag. */
+export const STEP_COUNT = 8;
+
+export interface ScreenPosition {
   readonly x: number;
   readonly y: number;
 }
@@ -13,6 +16,17 @@ export async function getCenter(locator: Locator): Promise<ScreenPosition> {
   const box = await locator.boundingBox();
   if (!box) throw new Error('The element has no bounding box');
   return { x: Math.round(box.x + box.width / 2), y: Math.round(box.y + box.height / 2) };
+}
+
+export async function dragMouse(
+  page: Page,
+  from: ScreenPosition,
+  to: ScreenPosition,
+): Promise<void> {
+  await page.mouse.move(from.x, from.y);
+  await page.mouse.down();
+  await page.mouse.move(to.x, to.y, { steps: STEP_COUNT });
+  await page.mouse.up();
 }
 
 /** Waits until the marker has stopped moving, then clicks where it is. */

@@ -37,6 +37,18 @@ export async function openPreviewUrl(page: Page, url: string): Promise<void> {
   await page.getByRole('button').first().waitFor({ timeout: BUNDLE_TIMEOUT_MS });
 }
 
+/** Acts as a restart: waits for the writes in progress, and then reloads the page. */
+export async function reloadPreview(page: Page): Promise<void> {
+  await page.evaluate(() => window.roadcue.services.storage.waitUntilIdle());
+  await page.reload();
+  await page.getByRole('button').first().waitFor({ timeout: BUNDLE_TIMEOUT_MS });
+}
+
+/** Presses the topmost button with this name: a sheet or dialog follows its screen in the DOM. */
+export async function pressButton(page: Page, name: string | RegExp): Promise<void> {
+  await page.getByRole('button', { name, exact: true }).last().click();
+}
+
 export async function openTab(page: Page, name: string): Promise<void> {
   await page.getByRole('tab', { name }).click();
 }

@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { openPreview, openTab, test } from './preview';
+import { openPreview, openTab, reloadPreview, test } from './preview';
 
 test('points from the free tier survive a purchase and a reload', async ({ page }) => {
   await openPreview(page);
@@ -11,9 +11,8 @@ test('points from the free tier survive a purchase and a reload', async ({ page 
   await page.getByRole('button', { name: 'Buy for €7.99' }).click();
   await expect(page.getByText('1 in use')).toBeVisible();
   await page.getByRole('button', { name: 'Done' }).click();
-  await page.evaluate(() => window.roadcue.services.storage.waitUntilIdle());
 
-  await page.reload();
+  await reloadPreview(page);
   await openTab(page, 'List');
 
   await expect(page.getByText('A13 Delft-Noord')).toBeVisible();

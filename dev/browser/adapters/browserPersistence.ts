@@ -10,8 +10,8 @@ export const browserPersistence: DatabasePersistence = {
     const response = await (await caches.open(CACHE_NAME)).match(fileName);
     return response && new Uint8Array(await response.arrayBuffer());
   },
-  save(fileName, bytes) {
-    void caches.open(CACHE_NAME).then((cache) => cache.put(fileName, new Response(bytes.slice())));
+  async save(fileName, bytes) {
+    await (await caches.open(CACHE_NAME)).put(fileName, new Response(bytes.slice()));
   },
 };
 

@@ -130,7 +130,7 @@ export function createBackgroundMode(
         if (state.permissions !== previous.permissions) scheduleCheck();
       });
       lifecycle.subscribe(scheduleCheck);
-      // Location events are the clock here, because timers stop in the Android background.
+      // Location events are the clock here, as timers are late while a locked Android phone sleeps.
       feed.subscribe((event) => {
         const isDue = Math.abs(clock.now() - checkedAt) >= CHECK_INTERVAL_MS;
         if (isDue || event === 'error' || event === 'signalLost') scheduleCheck();

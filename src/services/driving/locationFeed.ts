@@ -20,7 +20,7 @@ export interface LocationFeed {
   getLiveFix(): Fix | undefined;
   /** The feed overrides it with 1 s until the first fix, and after a dropped fix or an error. */
   requestIntervalS(intervalS: number): void;
-  /** Timers are suspended in the Android background, so other event sources call this too. */
+  /** Timers are late while a locked Android phone sleeps, so other event sources call this too. */
   checkSignal(): void;
   subscribe(listener: (event: FeedEvent) => void): () => void;
 }
