@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PAGE_PADDING } from '../theme/metrics';
 import { useColors } from '../theme/theme';
 import { AppText } from './AppText';
 import { useFocusedInputReveal } from './hooks/useFocusedInputReveal';
 import { useKeyboardHeight } from './hooks/useKeyboardHeight';
+import { PageScrollView } from './PageScrollView';
 import { SnackbarAnchor } from './SnackbarAnchor';
 import { SquareButton } from './SquareButton';
 
@@ -49,13 +50,13 @@ export function StackScreen(props: StackScreenProps): ReactElement {
       </View>
       <View style={styles.fill}>
         {isScrollable ? (
-          <ScrollView
+          <PageScrollView
             {...revealProps}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.content, { paddingBottom: contentBottomPadding }]}
           >
             {children}
-          </ScrollView>
+          </PageScrollView>
         ) : (
           children
         )}
