@@ -1,5 +1,4 @@
 import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
-import { StatusBar } from 'expo-status-bar';
 import { useContext, useMemo, useState, type ReactElement } from 'react';
 import { useServices } from '../components/hooks/useServices';
 import { ModalHost } from '../components/ModalHost';
@@ -32,10 +31,9 @@ export function AppNavigation(): ReactElement {
         setIsDrivingScreen(DRIVING_ROUTE_NAMES.includes(navigationRef.getCurrentRoute()?.name));
       }}
     >
-      <StatusBar style={theme.isDark || isDrivingScreen ? 'light' : 'dark'} />
       {/* Sheets and dialogs render in this host, so the alert banner stays above them. */}
       <ModalHost>
-        <StackNavigator />
+        <StackNavigator statusBarStyle={theme.isDark || isDrivingScreen ? 'light' : 'dark'} />
       </ModalHost>
       {!isDrivingScreen && <AlertOverlay />}
       {isReady && <IncomingFileListener />}

@@ -8,12 +8,17 @@ import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<ParamList<StackRoutes>>();
 
-export function StackNavigator(): ReactElement {
+interface StackNavigatorProps {
+  /** iOS takes it from the top screen, and ignores a `StatusBar` element. */
+  readonly statusBarStyle: 'light' | 'dark';
+}
+
+export function StackNavigator({ statusBarStyle }: StackNavigatorProps): ReactElement {
   const { hasCompletedOnboarding } = useServices().settings.getState();
   return (
     <Stack.Navigator
       initialRouteName={hasCompletedOnboarding ? 'Tabs' : 'Onboarding'}
-      screenOptions={{ headerShown: false }}
+      screenOptions={{ headerShown: false, statusBarStyle }}
       UNSTABLE_router={overrideStackRouter}
     >
       <Stack.Screen name="Tabs" component={TabNavigator} />
