@@ -1,7 +1,7 @@
 import type { Job } from '../domain/jobs/job';
 import type { Clock } from '../platform/Clock';
 
-/** A timer fires on the next frame, so a shorter slice would spend most of the time waiting. */
+/** About one frame, so that input and fixes wait no longer than that. */
 const SLICE_DURATION_MS = 20;
 
 export interface JobOptions {
