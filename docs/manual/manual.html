@@ -71,7 +71,7 @@
         <dt>Are the speed limits right?</dt>
         <dd>Files do not say km/h or mph, so check the unit.</dd>
         <dt>Next month’s file</dt>
-        <dd>Roadcue recognises it and offers Replace. Points that you marked yourself stay.</dd>
+        <dd>Roadcue recognises it and offers Replace. Your own points and your edits stay.</dd>
         <dt>Too many points?</dt>
         <dd>Those nearest to you are kept, or choose a region.</dd>
       </dl>
@@ -174,6 +174,7 @@
             In the <b>List</b>, type part of a name, or tap Region, Near me, Category or Duplicates.
           </p>
           <p>Show the result on the map, export it, or select points to delete or move them.</p>
+          <p><b>Keep only these</b>, under More, deletes the rest.</p>
           <p><b>Alert only these</b> silences all other points until you tap Alert all.</p>
         </div>
       </div>
