@@ -1,7 +1,7 @@
-import { useContext, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Tone } from '../theme/colors';
-import { ThemeContext } from '../theme/theme';
+import { useColors } from '../theme/theme';
 import { AppText } from './AppText';
 import { useIsShortScreen } from './hooks/useIsShortScreen';
 import { Icon, type IconName } from './Icon';
@@ -18,7 +18,7 @@ interface EmptyStateProps {
 /** The large centred state of a screen: empty, failed, finished or waiting for a permission. */
 export function EmptyState(props: EmptyStateProps): ReactElement {
   const { icon, title, message, tone = 'accent', children } = props;
-  const { colors, isDark } = useContext(ThemeContext);
+  const colors = useColors();
   const iconSize = useIsShortScreen() ? 28 : 42;
   return (
     <View style={styles.container}>
@@ -31,7 +31,7 @@ export function EmptyState(props: EmptyStateProps): ReactElement {
             {
               width: iconSize * 2,
               height: iconSize * 2,
-              backgroundColor: isDark ? colors[`${tone}Tint`] : colors.card,
+              backgroundColor: colors.tintHighlight,
             },
           ]}
         >

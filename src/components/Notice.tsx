@@ -47,7 +47,7 @@ export function Notice(props: NoticeProps): ReactElement {
         <View style={styles.actions}>
           {actions.map(({ label, onPress }) => (
             <Touchable key={label} label={label} onPress={onPress} style={styles.action}>
-              <View style={[styles.pill, { backgroundColor: colors.card }]}>
+              <View style={[styles.pill, { backgroundColor: colors.tintHighlight }]}>
                 <AppText variant="caption" color={textColor} style={styles.actionLabel}>
                   {label}
                 </AppText>
@@ -85,10 +85,10 @@ const styles = StyleSheet.create({
   action: {
     minHeight: MIN_TARGET_SIZE,
     minWidth: MIN_TARGET_SIZE,
-    paddingHorizontal: 4,
+    paddingHorizontal: 3,
     paddingVertical: 8,
     justifyContent: 'center',
   },
-  pill: { paddingHorizontal: 12, paddingVertical: 8, borderRadius: 18 },
+  pill: { paddingHorizontal: 10, paddingVertical: 8, borderRadius: 18 },
   actionLabel: { fontWeight: '700' },
 });

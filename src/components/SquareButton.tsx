@@ -21,6 +21,8 @@ export function SquareButton(props: SquareButtonProps): ReactElement {
   const isPrimary = variant === 'primary';
   const surface = {
     backgroundColor: isPrimary ? colors.button : colors.card,
+    borderColor: isPrimary ? colors.button : colors.border,
+    borderWidth: 1,
     boxShadow: SHADOWS.card,
   };
   return (

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { RADII } from '../theme/metrics';
 import { ActionButton } from './ActionButton';
-import { Card } from './Card';
+import { FloatingCard } from './FloatingCard';
 import { useHistoryLabels } from './hooks/useHistoryLabels';
 import { useServices } from './hooks/useServices';
 import { SquareButton } from './SquareButton';
@@ -13,7 +13,7 @@ export function UndoRedoBar(): ReactElement | null {
   const { undoLabel, redoLabel } = useHistoryLabels();
   if (undoLabel === undefined && redoLabel === undefined) return null;
   return (
-    <Card style={styles.bar}>
+    <FloatingCard style={styles.bar}>
       <ActionButton
         variant="text"
         icon="undo"
@@ -29,7 +29,7 @@ export function UndoRedoBar(): ReactElement | null {
         isDisabled={redoLabel === undefined}
         onPress={changes.redo}
       />
-    </Card>
+    </FloatingCard>
   );
 }
 

@@ -24,6 +24,8 @@ export const LIGHT_COLORS = {
   success: '#10B981',
   successText: '#047857',
   successTint: '#D5F5E4',
+  /** A surface on any tint: the button of a notice, the disc of an empty state. */
+  tintHighlight: '#FFFFFF',
   violet: '#8B5CF6',
   /** Snackbar, action bar and dark buttons. */
   inverseSurface: '#1F2937',
@@ -60,6 +62,7 @@ export const DARK_COLORS: Colors = {
   success: '#34D399',
   successText: '#6EE7B7',
   successTint: '#34D39929',
+  tintHighlight: '#FFFFFF17',
   violet: '#A78BFA',
   inverseSurface: '#334155',
   onInverseSurface: '#F8FAFC',

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
-import { Card } from '../../../components/Card';
+import { FloatingCard } from '../../../components/FloatingCard';
 import { useDrive } from '../../../components/hooks/useServices';
 import { SquareButton } from '../../../components/SquareButton';
-import { RADII, SHADOWS } from '../../../theme/metrics';
+import { RADII } from '../../../theme/metrics';
 import { BLOCKER_TEXTS } from '../../permissions/blockerTexts';
 import { ResolveBlockerButton } from '../../permissions/components/ResolveBlockerButton';
 import { useLocationBlocker } from '../../permissions/hooks/useLocationBlocker';
@@ -22,7 +22,7 @@ export function LocationNotice({ onClose }: { readonly onClose: () => void }): R
     );
   }
   return (
-    <Card role="alert" style={styles.card}>
+    <FloatingCard role="alert" style={styles.card}>
       <View style={styles.header}>
         <AppText variant="rowTitle" maxFontSizeMultiplier={MAX_MAP_FONT_SCALE} style={styles.title}>
           {BLOCKER_TEXTS[blocker].title}
@@ -30,12 +30,12 @@ export function LocationNotice({ onClose }: { readonly onClose: () => void }): R
         <SquareButton icon="close" label="Not now" variant="plain" onPress={onClose} />
       </View>
       <ResolveBlockerButton blocker={blocker} />
-    </Card>
+    </FloatingCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 4, paddingTop: 4, borderRadius: RADII.row, boxShadow: SHADOWS.floating },
+  card: { gap: 4, paddingTop: 4, borderRadius: RADII.row },
   header: { flexDirection: 'row', alignItems: 'center', marginRight: -10 },
   title: { flex: 1 },
 });

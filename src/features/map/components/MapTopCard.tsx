@@ -4,13 +4,13 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { ActionButton } from '../../../components/ActionButton';
 import { AppText } from '../../../components/AppText';
-import { Card } from '../../../components/Card';
+import { FloatingCard } from '../../../components/FloatingCard';
 import { useLibrary, useServices } from '../../../components/hooks/useServices';
 import { SquareButton } from '../../../components/SquareButton';
 import { SwitchIndicator } from '../../../components/SwitchIndicator';
 import { Touchable } from '../../../components/Touchable';
 import { formatCount } from '../../../domain/text/format';
-import { RADII, SHADOWS } from '../../../theme/metrics';
+import { RADII } from '../../../theme/metrics';
 import { useColors } from '../../../theme/theme';
 import type { MapSession } from '../session/mapSession';
 import { MAX_MAP_FONT_SCALE } from './mapMetrics';
@@ -26,7 +26,7 @@ export function MapTopCard({ session }: { readonly session: MapSession }): React
 
   const summary = `${formatCount(result.points.length, 'point')} · ${result.query}`;
   return (
-    <Card style={styles.card}>
+    <FloatingCard style={styles.card}>
       <Touchable
         role="switch"
         label="Show filtered"
@@ -38,7 +38,7 @@ export function MapTopCard({ session }: { readonly session: MapSession }): React
         <Titles title="Show filtered" subtitle={summary} />
         <SwitchIndicator isOn={isFiltered} />
       </Touchable>
-    </Card>
+    </FloatingCard>
   );
 }
 
@@ -48,22 +48,22 @@ function LibrarySummary({ isLoading }: { readonly isLoading: boolean }): ReactEl
   const pointCount = useLibrary((state) => state.pointCount);
   if (isLoading) {
     return (
-      <Card style={[styles.card, styles.row, styles.wideRow]}>
+      <FloatingCard style={[styles.card, styles.row, styles.wideRow]}>
         <Titles title="Loading your points…" subtitle="You can edit them in a moment" />
         <ActivityIndicator color={colors.accent} aria-hidden />
-      </Card>
+      </FloatingCard>
     );
   }
   if (pointCount === 0) {
     return (
-      <Card style={[styles.card, styles.row]}>
+      <FloatingCard style={[styles.card, styles.row]}>
         <Titles title="No points yet" subtitle={ADD_HINT} />
         <ActionButton label="Import" variant="text" onPress={() => navigation.navigate('Import')} />
-      </Card>
+      </FloatingCard>
     );
   }
   return (
-    <Card style={[styles.card, styles.row]}>
+    <FloatingCard style={[styles.card, styles.row]}>
       <Titles title={formatCount(pointCount, 'point')} subtitle={ADD_HINT} />
       <SquareButton
         icon="filter-variant"
@@ -71,7 +71,7 @@ function LibrarySummary({ isLoading }: { readonly isLoading: boolean }): ReactEl
         variant="plain"
         onPress={() => navigation.navigate('Tabs', { screen: 'List' })}
       />
-    </Card>
+    </FloatingCard>
   );
 }
 
@@ -94,7 +94,7 @@ function Titles(props: { readonly title: string; readonly subtitle: string }): R
 }
 
 const styles = StyleSheet.create({
-  card: { padding: 0, borderRadius: RADII.row, boxShadow: SHADOWS.floating },
+  card: { padding: 0, borderRadius: RADII.row },
   row: { flexDirection: 'row', alignItems: 'center', gap: 8, paddingLeft: 16, paddingRight: 8 },
   wideRow: { paddingRight: 16 },
   titles: { flex: 1, gap: 2, paddingVertical: 12 },
