@@ -22,7 +22,7 @@ const FORBIDDEN_LAYERS = {
 
 const DEVICE_MODULES = {
   regex:
-    '^(expo$|expo-(?!font$|linear-gradient$|status-bar$)|react-native-(maps|map-clustering|pdf|blob-util)|@react-native-community/netinfo)',
+    '^(expo$|expo-(?!font$|linear-gradient$)|react-native-(maps|map-clustering|pdf|blob-util)|@react-native-community/netinfo)',
   message: 'Only src/platform/native imports a device module.',
 };
 const UI_MODULES = {

@@ -15,7 +15,6 @@ jest.mock('expo-notifications', () => ({
   setNotificationChannelAsync: jest.fn(),
   setNotificationHandler: jest.fn(),
 }));
-jest.mock('../../../modules/background-alerts', () => ({ loadBackgroundSpeechModule: jest.fn() }));
 jest.mock('expo-sqlite', () => ({}));
 jest.mock('@react-native-community/netinfo', () => ({
   configure: jest.fn(),

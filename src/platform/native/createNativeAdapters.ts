@@ -7,7 +7,6 @@ import { createPlaceholderAdSlot } from './ads/placeholderAdSlot';
 import { createAudioOutput } from './audio/audioOutput';
 import { createNativeSoundPlayer } from './audio/nativeSoundPlayer';
 import { createNativeSpeech } from './audio/nativeSpeech';
-import { loadSpeechEngine } from './audio/speechEngine';
 import { createNativeBilling } from './billing/nativeBilling';
 import { createNativeFileAccess } from './files/nativeFileAccess';
 import { createAndroidBackgroundService } from './location/androidBackgroundService';
@@ -47,7 +46,7 @@ export function createNativeAdapters(): PlatformAdapters {
     notifier: createNativeNotifier(),
     permissions: nativePermissions,
     soundPlayer: createNativeSoundPlayer(audioOutput),
-    speech: createNativeSpeech(loadSpeechEngine(), audioOutput),
+    speech: createNativeSpeech(audioOutput),
     vibrator: createNativeVibrator(lifecycle),
   };
 }

@@ -1,8 +1,11 @@
+import * as Speech from 'expo-speech';
 import silence from '../../../../assets/sounds/silence.wav';
 import type { SpeechSynthesizer } from '../../SpeechSynthesizer';
 import { ignoreError } from '../ignoreError';
 import type { AudioOutput } from './audioOutput';
-import type { SpeechEngine } from './speechEngine';
+
+/** Android rejects a tag with a region, and would read English text in the device's language. */
+const LANGUAGE = 'en';
 
 interface Utterance {
   readonly stopSilence: () => void;
@@ -10,22 +13,22 @@ interface Utterance {
 
 /**
  * The speech engine does not duck other apps, so a silent clip plays beside each utterance. The
- * end of the clip is also the utterance's timeout.
+ * end of the clip is also the utterance's timeout, which works in the Android background.
  */
-export function createNativeSpeech(engine: SpeechEngine, output: AudioOutput): SpeechSynthesizer {
+export function createNativeSpeech(output: AudioOutput): SpeechSynthesizer {
   let currentUtterance: Utterance | undefined;
 
   function stop(): void {
     if (!currentUtterance) return;
     currentUtterance.stopSilence();
     currentUtterance = undefined;
-    engine.stop().catch(ignoreError);
+    Speech.stop().catch(ignoreError);
   }
 
   return {
     stop,
     prepare() {
-      engine.prepare().catch(ignoreError);
+      Speech.getAvailableVoicesAsync().catch(ignoreError);
     },
     speak(text, onEnd) {
       const utterance: Utterance = {
@@ -45,7 +48,12 @@ export function createNativeSpeech(engine: SpeechEngine, output: AudioOutput): S
 
       stop();
       currentUtterance = utterance;
-      engine.speak(text).then(endUtterance, endUtterance);
+      Speech.speak(text, {
+        language: LANGUAGE,
+        onDone: endUtterance,
+        onStopped: endUtterance,
+        onError: endUtterance,
+      });
     },
   };
 }
