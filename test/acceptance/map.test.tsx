@@ -126,7 +126,7 @@ describe('the Google surface', () => {
     const context = await startOnGoogleMap([DELFT]);
     await offerFix(context, DELFT.lat - 0.004, DELFT.lon);
     await fireEvent.press(screen.getByLabelText(DELFT.name));
-    expect(screen.getByText('Uncategorised · 440 m away')).toBeOnTheScreen();
+    expect(screen.getByText('440 m away · Uncategorised')).toBeOnTheScreen();
     expect(screen.getByLabelText('Speed limit 100 km/h')).toBeOnTheScreen();
     expect(screen.getByTestId('alert-radius')).toHaveProp('radius', 500);
   });
