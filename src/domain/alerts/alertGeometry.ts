@@ -10,7 +10,7 @@ import type { PointContent } from '../model/point';
 /** A point is armed within its effective radius plus this margin, and idle beyond it. */
 export const ARMING_MARGIN_M = 200;
 /** Largest angle between the heading and a point's direction at which the two match. */
-export const DIRECTION_TOLERANCE_DEG = 50;
+const DIRECTION_TOLERANCE_DEG = 50;
 
 /** The larger of the radius and the distance driven in the warning time, up to 5,000 m. */
 export function computeEffectiveRadiusM(

@@ -19,6 +19,11 @@ export function isInBounds({ lat, lon }: Coordinates, { s, w, n, e }: Bounds): b
   return w <= e ? lon >= w && lon <= e : lon >= w || lon <= e;
 }
 
+/** The width of the box, also across the antimeridian. */
+export function computeLongitudeSpanDeg({ w, e }: Bounds): number {
+  return w <= e ? e - w : e - w + 360;
+}
+
 /** The smallest box that contains the circle. One that contains a pole spans all longitudes. */
 export function computeCircleBounds(center: Coordinates, radiusM: number): Bounds {
   const radiusDeg = radiusM / METERS_PER_DEGREE;

@@ -15,7 +15,6 @@ export interface LibrarySnapshot {
 
 export interface PlanContext {
   readonly library: LibrarySnapshot;
-  readonly mode: ImportMode;
   /** The user's position. Past the tier limit, the points nearest to it are kept. */
   readonly origin?: Coordinates;
 }

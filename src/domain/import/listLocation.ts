@@ -1,4 +1,4 @@
-import { isInBounds, type Bounds } from '../geo/bounds';
+import { computeLongitudeSpanDeg, isInBounds, type Bounds } from '../geo/bounds';
 import type { Coordinates } from '../geo/coordinates';
 import type { Units } from '../model/settings';
 import type { Region } from '../regions/region';
@@ -60,7 +60,9 @@ export function locateList(
     .filter((region) => region.country === undefined)
     .sort((first, second) => computeAreaDeg2(first) - computeAreaDeg2(second));
 
-  const enclosingCountries = countries.filter((country) => holdsNearlyAll(country, sample));
+  const enclosingCountries = countries.filter((country) =>
+    containsNearlyAllPoints(country, sample),
+  );
   const country =
     enclosingCountries.find(({ name }) => getSignUnits(name) === userUnits) ??
     enclosingCountries[0];
@@ -86,11 +88,11 @@ function samplePoints(points: readonly Coordinates[]): Coordinates[] {
   return sample;
 }
 
-function computeAreaDeg2({ s, w, n, e }: Bounds): number {
-  return (n - s) * (w <= e ? e - w : e - w + 360);
+function computeAreaDeg2(bounds: Bounds): number {
+  return (bounds.n - bounds.s) * computeLongitudeSpanDeg(bounds);
 }
 
-function holdsNearlyAll(bounds: Bounds, sample: readonly Coordinates[]): boolean {
+function containsNearlyAllPoints(bounds: Bounds, sample: readonly Coordinates[]): boolean {
   let allowedMissCount = sample.length * (1 - SINGLE_COUNTRY_SHARE);
   return sample.every((point) => isInBounds(point, bounds) || --allowedMissCount >= 0);
 }

@@ -1,11 +1,10 @@
 import type { ParsedPoint } from '../formats/types';
-import { filterInBatches, forEachBatch, scaleProgress, type Job } from '../jobs/job';
+import { filterInBatches, scaleProgress, type Job } from '../jobs/job';
 import type { Category } from '../model/category';
 import { NO_CHANGES } from '../model/changeSet';
-import type { Point } from '../model/point';
-import { getListCategoryId, getListPoint } from '../model/pointEdits';
+import { getListCategoryId } from '../model/pointEdits';
 import { countFreeSlots, NO_COUNTS, type ImportPlan, type PlanContext } from './importPlan';
-import { getPositionKey } from './positionKey';
+import { omitKnownPoints } from './omitKnownPoints';
 import { truncatePoints } from './truncatePoints';
 
 /** Adds the points that are not in `category` and were not moved out of it, up to the tier limit. */
@@ -39,29 +38,4 @@ export function* planAppend(
       overLimit: missingPoints.length - newPoints.length,
     },
   };
-}
-
-/** Drops the file's points with the position and name, edited or imported, of a known point. */
-export function* omitKnownPoints(
-  filePoints: readonly ParsedPoint[],
-  knownPoints: readonly Point[],
-): Job<readonly ParsedPoint[]> {
-  if (knownPoints.length === 0) return filePoints;
-  const positionKeysByName = new Map<string, Set<number>>();
-  function indexPoint(point: Point): void {
-    const positionKeys = positionKeysByName.get(point.name) ?? new Set();
-    positionKeysByName.set(point.name, positionKeys.add(getPositionKey(point)));
-  }
-  const indexJob = forEachBatch(knownPoints, (batch) => {
-    for (const point of batch) {
-      indexPoint(point);
-      if (point.listValues) indexPoint(getListPoint(point));
-    }
-  });
-  yield* scaleProgress(indexJob, 0, 0.5);
-  const filterJob = filterInBatches(
-    filePoints,
-    (point) => !positionKeysByName.get(point.name)?.has(getPositionKey(point)),
-  );
-  return yield* scaleProgress(filterJob, 0.5, 1);
 }

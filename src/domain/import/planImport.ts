@@ -63,11 +63,7 @@ function* planList(request: PlanRequest, factory: RecordFactory): Job<PlanResult
   const mode = request.mode ?? (earlierImport?.isUpdate ? 'replace' : 'append');
 
   const planPoints = mode === 'append' ? planAppend : planReplace;
-  const plan = yield* scaleProgress(
-    planPoints(points, category, { library, mode, origin }),
-    0.4,
-    1,
-  );
+  const plan = yield* scaleProgress(planPoints(points, category, { library, origin }), 0.4, 1);
   const overLimit = plan.counts.overLimit + scan.pointCount - scan.points.length;
   return {
     earlierImport,
@@ -86,6 +82,6 @@ function* planNativeFile(
 ): Job<PlanResult> {
   const regionJob = filterInBatches(file.points, (point) => !region || isInBounds(point, region));
   const points = yield* scaleProgress(regionJob, 0, 0.1);
-  const planJob = planNativeImport({ ...file, points }, { library, mode, origin }, createId);
+  const planJob = planNativeImport({ ...file, points }, mode, { library, origin }, createId);
   return { plan: yield* scaleProgress(planJob, 0.1, 1) };
 }

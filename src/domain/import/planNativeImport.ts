@@ -1,15 +1,22 @@
 import type { NativeLibrary } from '../formats/types';
 import { filterInBatches, forEachBatch, mapInBatches, scaleProgress, type Job } from '../jobs/job';
-import { UNCATEGORISED, type Category } from '../model/category';
-import { findCategoryByName } from '../model/categoryRules';
+import { UNCATEGORISED } from '../model/category';
+import { findCategoryByName, matchCategories } from '../model/categoryRules';
 import type { Point } from '../model/point';
 import { remapCategoryIds } from '../model/pointEdits';
-import { countFreeSlots, NO_COUNTS, type ImportPlan, type PlanContext } from './importPlan';
+import {
+  countFreeSlots,
+  NO_COUNTS,
+  type ImportMode,
+  type ImportPlan,
+  type PlanContext,
+} from './importPlan';
 import { truncatePoints } from './truncatePoints';
 
 /** Append matches points by id and categories by name. Replace exchanges the whole library. */
 export function* planNativeImport(
   file: NativeLibrary,
+  mode: ImportMode,
   context: PlanContext,
   createId: () => string,
 ): Job<ImportPlan> {
@@ -19,7 +26,7 @@ export function* planNativeImport(
   });
   yield* scaleProgress(indexJob, 0, 0.3);
   const planJob =
-    context.mode === 'append'
+    mode === 'append'
       ? planNativeAppend(file, context, knownIds, createId)
       : planNativeReplace(file, context, knownIds);
   return yield* scaleProgress(planJob, 0.3, 1);
@@ -31,18 +38,11 @@ function* planNativeAppend(
   knownIds: ReadonlySet<string>,
   createId: () => string,
 ): Job<ImportPlan> {
-  const newCategories: Category[] = [];
-  const categoryIdByFileId = new Map<string, string>();
-  for (const fileCategory of file.categories) {
-    let category = findCategoryByName(library.categories, fileCategory.name);
-    if (!category) {
-      // The id is taken when the category was renamed after the export.
-      const isIdTaken = library.categories.some(({ id }) => id === fileCategory.id);
-      category = isIdTaken ? { ...fileCategory, id: createId() } : fileCategory;
-      newCategories.push(category);
-    }
-    categoryIdByFileId.set(fileCategory.id, category.id);
-  }
+  const { newCategories, newIdById } = matchCategories(
+    file.categories,
+    library.categories,
+    createId,
+  );
 
   const missingJob = filterInBatches(file.points, ({ id }) => !knownIds.has(id));
   const missingPoints = yield* scaleProgress(missingJob, 0, 0.3);
@@ -51,7 +51,7 @@ function* planNativeAppend(
   return {
     mode: 'append',
     newPoints: [],
-    restoredPoints: yield* scaleProgress(remapPoints(keptPoints, categoryIdByFileId), 0.7, 1),
+    restoredPoints: yield* scaleProgress(remapPoints(keptPoints, newIdById), 0.7, 1),
     updates: [],
     deletedPoints: [],
     categories: { before: [], after: newCategories },
@@ -74,17 +74,15 @@ function* planNativeReplace(
   const knownJob = filterInBatches(keptPoints, ({ id }) => knownIds.has(id));
   const knownCount = (yield* scaleProgress(knownJob, 0.5, 0.8)).length;
 
-  // Uncategorised always exists: the file's takes its place, whatever id the file gives it.
+  // Uncategorised always exists: the file's replaces it, whatever id the file gives it.
   const fileUncategorised = findCategoryByName(file.categories, UNCATEGORISED.name);
   const categories = file.categories.map((category) =>
     category === fileUncategorised
       ? { ...category, id: UNCATEGORISED.id, name: UNCATEGORISED.name }
       : category,
   );
-  const categoryIdByFileId = new Map(
-    fileUncategorised && [[fileUncategorised.id, UNCATEGORISED.id]],
-  );
-  const remapJob = remapPoints(keptPoints, categoryIdByFileId);
+  const newIdById = new Map(fileUncategorised && [[fileUncategorised.id, UNCATEGORISED.id]]);
+  const remapJob = remapPoints(keptPoints, newIdById);
   const restoredPoints = yield* scaleProgress(remapJob, 0.8, 1);
   const replacedCategories = library.categories.filter(
     ({ id }) => fileUncategorised !== undefined || id !== UNCATEGORISED.id,
@@ -108,7 +106,7 @@ function* planNativeReplace(
 
 function remapPoints(
   points: readonly Point[],
-  categoryIdByFileId: ReadonlyMap<string, string>,
+  newIdById: ReadonlyMap<string, string>,
 ): Job<Point[]> {
-  return mapInBatches(points, (point) => remapCategoryIds(point, categoryIdByFileId));
+  return mapInBatches(points, (point) => remapCategoryIds(point, newIdById));
 }

@@ -15,7 +15,7 @@ function plan(
   pointLimit = 500,
 ): ImportPlan {
   const library = { points: existing, categories: [UNCATEGORISED], pointLimit };
-  return completeJob(planReplace(file, UNCATEGORISED, { library, mode: 'replace' }));
+  return completeJob(planReplace(file, UNCATEGORISED, { library }));
 }
 
 test('leaves the category with exactly the points of the file', async () => {

@@ -5,7 +5,7 @@ import { NO_CHANGES } from '../model/changeSet';
 import type { Point } from '../model/point';
 import { getListCategoryId, getListPoint } from '../model/pointEdits';
 import { countFreeSlots, type ImportPlan, type PlanContext, type PointUpdate } from './importPlan';
-import { omitKnownPoints } from './planAppend';
+import { omitKnownPoints } from './omitKnownPoints';
 import { getPositionKey } from './positionKey';
 import { truncatePoints } from './truncatePoints';
 

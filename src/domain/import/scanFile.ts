@@ -5,7 +5,7 @@ import { filterInBatches, scaleProgress, type Job } from '../jobs/job';
 import { POINT_LIMIT_BY_TIER } from '../model/tier';
 import { truncatePoints } from './truncatePoints';
 
-export const PREVIEW_POINT_COUNT = 20;
+const PREVIEW_POINT_COUNT = 20;
 /** Truncating only at this multiple of the maximum keeps the total work linear. */
 const BUFFER_GROWTH_FACTOR = 1.5;
 

@@ -1,4 +1,4 @@
-import type { Bounds } from '../geo/bounds';
+import { computeLongitudeSpanDeg, type Bounds } from '../geo/bounds';
 import {
   METERS_PER_DEGREE,
   RADIANS_PER_DEGREE,
@@ -81,8 +81,9 @@ export function getViewportBounds({ lat, lon, zoom, width, height }: Viewport): 
 }
 
 /** The camera at which `bounds` fills `size`. Its zoom is not clamped: Infinity for one position. */
-export function fitCamera({ s, w, n, e }: Bounds, { width, height }: Size): Camera {
-  const xSpan = (w <= e ? e - w : e - w + 360) / 360;
+export function fitCamera(bounds: Bounds, { width, height }: Size): Camera {
+  const { s, w, n } = bounds;
+  const xSpan = computeLongitudeSpanDeg(bounds) / 360;
   const top = projectLatitude(n);
   const ySpan = projectLatitude(s) - top;
   return {

@@ -13,6 +13,34 @@ export function findCategoryByName(
   return categories.find((category) => category.name.toLowerCase() === lowerCaseName);
 }
 
+export interface CategoryMatch {
+  /** The incoming categories whose names the library lacks. */
+  readonly newCategories: readonly Category[];
+  /** The id in the library of each incoming category, existing or new. */
+  readonly newIdById: ReadonlyMap<string, string>;
+}
+
+/** Matches the categories of another library to `existingCategories` by name. */
+export function matchCategories(
+  incomingCategories: readonly Category[],
+  existingCategories: readonly Category[],
+  createId: () => string,
+): CategoryMatch {
+  const newCategories: Category[] = [];
+  const newIdById = new Map<string, string>();
+  for (const incoming of incomingCategories) {
+    let category = findCategoryByName(existingCategories, incoming.name);
+    if (!category) {
+      // The id is taken when the category was renamed in one of the two libraries.
+      const isIdTaken = existingCategories.some(({ id }) => id === incoming.id);
+      category = isIdTaken ? { ...incoming, id: createId() } : incoming;
+      newCategories.push(category);
+    }
+    newIdById.set(incoming.id, category.id);
+  }
+  return { newCategories, newIdById };
+}
+
 /** Returns the message to show beside the name field, or undefined when `name` is valid. */
 export function validateCategoryName(
   name: string,

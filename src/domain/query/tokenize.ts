@@ -52,8 +52,8 @@ export function quoteText(text: string): string {
   return `"${text.replace(DOUBLE_QUOTE_PATTERN, '$&$&')}"`;
 }
 
-export function isKeyword(token: Token | undefined, ...keywords: string[]): boolean {
-  return token?.type === 'word' && keywords.includes(token.value.toLowerCase());
+export function isKeyword(token: Token, ...keywords: string[]): boolean {
+  return token.type === 'word' && keywords.includes(token.value.toLowerCase());
 }
 
 function readToken(query: string, start: number): Token {

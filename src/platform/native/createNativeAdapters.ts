@@ -41,7 +41,7 @@ export function createNativeAdapters(): PlatformAdapters {
     files: createNativeFileAccess(),
     ids: { createId: () => uuid.v4() },
     loadPdfView: async () => (await import('./system/NativePdfView')).NativePdfView,
-    map: createNativeMapPlatform(),
+    map: createNativeMapPlatform(clock),
     network: createNativeNetworkMonitor(),
     notifier: createNativeNotifier(),
     permissions: nativePermissions,

@@ -55,7 +55,7 @@ describe('starting', () => {
     standIns.backgroundService.isStartRefused = true;
     await services.driving.startBackgroundMode();
     expect(services.drive.getState().backgroundStatus).toBe('off');
-    expect(services.drive.getState().backgroundStopMessage).toMatch(/try again/);
+    expect(services.drive.getState().backgroundStopMessage).toMatch(/Try again/);
   });
 
   test('a session that an earlier process left behind is stopped', async () => {

@@ -2,6 +2,8 @@ import { shallow } from 'zustand/vanilla/shallow';
 import { findBackgroundBlocker } from '../../domain/model/permissions';
 import type { NotificationText } from '../../platform/Notifier';
 import type { CoreServices } from '../coreServices';
+import { ignoreError } from '../ignoreError';
+import { createSerialQueue } from '../serialQueue';
 import type { AudioChannel } from './audioChannel';
 import {
   describeStopReason,
@@ -33,7 +35,7 @@ export function createBackgroundMode(
   { channel, feed, permissionMonitor }: Dependencies,
 ): BackgroundMode {
   const { backgroundService, clock, lifecycle, notifier } = adapters;
-  let queueTail = Promise.resolve();
+  const runSerially = createSerialQueue();
   let shownText: NotificationText | undefined;
   let checkedAt = 0;
 
@@ -43,11 +45,10 @@ export function createBackgroundMode(
 
   /**
    * Runs service calls one at a time, so that quick taps cannot leave the service running unseen.
-   * A failed stop, text update or check has no remedy, and must not block the calls behind it.
+   * A failed stop, text update or check cannot be recovered from, so it does not reject.
    */
-  function enqueue(operation: () => Promise<void>): Promise<void> {
-    queueTail = queueTail.then(operation).catch(() => undefined);
-    return queueTail;
+  function enqueueOperation(operation: () => Promise<void>): Promise<void> {
+    return runSerially(operation).catch(ignoreError);
   }
 
   async function startService(): Promise<void> {
@@ -99,14 +100,15 @@ export function createBackgroundMode(
   function scheduleCheck(): void {
     if (!isOn()) return;
     checkedAt = clock.now();
-    void enqueue(checkService);
+    void enqueueOperation(checkService);
   }
 
   function updateNotification(): void {
-    if (!isOn() || shallow(shownText, getText())) return;
+    if (!isOn()) return;
     const text = getText();
+    if (shallow(shownText, text)) return;
     shownText = text;
-    void enqueue(async () => {
+    void enqueueOperation(async () => {
       if (isOn()) await backgroundService.update(text);
     });
   }
@@ -118,12 +120,12 @@ export function createBackgroundMode(
 
   return {
     dismissStopMessage,
-    switchOn: () => enqueue(startService),
-    switchOff: () => enqueue(() => stopService()),
+    switchOn: () => enqueueOperation(startService),
+    switchOff: () => enqueueOperation(() => stopService()),
 
     start() {
       // The system would otherwise resume a session that an earlier process left registered.
-      void enqueue(() => backgroundService.stop());
+      void enqueueOperation(() => backgroundService.stop());
       settings.subscribe(updateNotification);
       drive.subscribe((state, previous) => {
         updateNotification();

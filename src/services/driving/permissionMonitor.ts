@@ -1,5 +1,6 @@
 import type { PermissionKind } from '../../platform/Permissions';
 import type { CoreServices } from '../coreServices';
+import { ignoreError } from '../ignoreError';
 import { publishDriveState } from './publishDriveState';
 
 /** Keeps `permissions` in the drive store current. No method rejects. */
@@ -32,7 +33,7 @@ export function createPermissionMonitor({ adapters, drive }: CoreServices): Perm
     },
     async request(kind) {
       // A prompt that fails leaves the status unchanged, and the explainer stays on screen.
-      await adapters.permissions.request(kind).catch(() => undefined);
+      await adapters.permissions.request(kind).catch(ignoreError);
       await refresh();
     },
   };

@@ -5,6 +5,7 @@ import type { OutputFile } from '../../platform/FileAccess';
 import type { LibraryStore } from '../../store/library/libraryStore';
 import type { CoreServices } from '../coreServices';
 import { runJob, type JobOptions } from '../runJob';
+import { getLibraryContent, type LibraryContent } from '../storage/libraryChanges';
 import { createExportFileName } from './exportFileName';
 
 export type ExportFormat = 'kml' | 'native';
@@ -13,11 +14,6 @@ export type ExportScope =
   | { readonly kind: 'all' }
   | { readonly kind: 'category'; readonly category: Category }
   | { readonly kind: 'result' | 'selection'; readonly points: readonly Point[] };
-
-interface ExportContent {
-  readonly points: readonly Point[];
-  readonly categories: readonly Category[];
-}
 
 interface FormatDescription {
   readonly extension: string;
@@ -58,7 +54,7 @@ export async function createExportFile(
   scope: ExportScope,
   options?: JobOptions,
 ): Promise<OutputFile | undefined> {
-  const allContent = { points: library.getPoints(), categories: library.getState().categories };
+  const allContent = getLibraryContent(library);
   const writeFile = await FORMATS[format].loadWriter();
 
   function* writeScope(): Job<string[]> {
@@ -79,7 +75,7 @@ export function countScopePoints(library: LibraryStore, scope: ExportScope): num
 }
 
 /** The whole library includes its empty categories; a part of it only those that it uses. */
-function* selectContent(allContent: ExportContent, scope: ExportScope): Job<ExportContent> {
+function* selectContent(allContent: LibraryContent, scope: ExportScope): Job<LibraryContent> {
   if (scope.kind === 'all') return allContent;
   if (scope.kind === 'category') {
     const { id } = scope.category;

@@ -1,5 +1,6 @@
 import type { PlatformAdapters } from '../../platform/PlatformAdapters';
 import type { SqlDatabase } from '../../platform/SqlDatabase';
+import { ignoreError } from '../ignoreError';
 import type { DatabaseSchema } from './schema';
 import { NewerSchemaError } from './storageErrors';
 
@@ -31,7 +32,7 @@ export function createDatabaseFile(
     const closingConnection = connection;
     connection = undefined;
     // The error that caused the close is the one to report.
-    await closingConnection?.close().catch(() => undefined);
+    await closingConnection?.close().catch(ignoreError);
   }
 
   async function runTask<TResult>(task: DatabaseTask<TResult>): Promise<TResult> {

@@ -1,5 +1,5 @@
 import { UNCATEGORISED, type Category } from '../../domain/model/category';
-import { findCategoryByName } from '../../domain/model/categoryRules';
+import { matchCategories } from '../../domain/model/categoryRules';
 import type { Point } from '../../domain/model/point';
 import { remapCategoryIds } from '../../domain/model/pointEdits';
 import type { IdGenerator } from '../../platform/IdGenerator';
@@ -16,36 +16,30 @@ export function planMerge(
   library: LibraryStore,
   ids: IdGenerator,
 ): LibraryContent {
-  const storedCategories = library.getState().categories;
-  const categories: Category[] = [];
-  const mergedIdByCategoryId = new Map<string, string>();
-
-  for (const category of unsaved.categories) {
-    const storedCategory = findCategoryByName(storedCategories, category.name);
-    if (storedCategory) {
-      mergedIdByCategoryId.set(category.id, storedCategory.id);
-      // The constant stands for an Uncategorised that has never been edited.
-      if (storedCategory === UNCATEGORISED && category !== UNCATEGORISED) {
-        categories.push({ ...category, id: UNCATEGORISED.id });
-      }
-    } else {
-      const isIdTaken = storedCategories.some(({ id }) => id === category.id);
-      const id = isIdTaken ? ids.createId() : category.id;
-      mergedIdByCategoryId.set(category.id, id);
-      categories.push({ ...category, id });
-    }
-  }
+  const { newCategories, newIdById } = matchCategories(
+    unsaved.categories,
+    library.getState().categories,
+    ids.createId,
+  );
 
   const points: Point[] = [];
   for (const unsavedPoint of unsaved.points) {
-    const point = remapCategoryIds(unsavedPoint, mergedIdByCategoryId);
+    const point = remapCategoryIds(unsavedPoint, newIdById);
     // An id is in both after the user imported a backup of the stored library.
     const storedPoint = library.getPoint(point.id);
     if (storedPoint && haveSameContent(storedPoint, point)) continue;
     const id = storedPoint ? ids.createId() : point.id;
     points.push({ ...point, id, sequence: library.reserveSequences(1) });
   }
-  return { points, categories };
+  return { points, categories: [...newCategories, ...listEditedUncategorised(unsaved, library)] };
+}
+
+/** The unsaved Uncategorised when only that one was edited. The constant is the unedited record. */
+function listEditedUncategorised(unsaved: LibraryContent, library: LibraryStore): Category[] {
+  if (library.getCategory(UNCATEGORISED.id) !== UNCATEGORISED) return [];
+  return unsaved.categories.filter(
+    (category) => category.id === UNCATEGORISED.id && category !== UNCATEGORISED,
+  );
 }
 
 function haveSameContent(first: Point, second: Point): boolean {

@@ -1,5 +1,6 @@
 import { getViewportBounds, type Viewport } from '../../domain/map/viewport';
 import type { PlatformAdapters } from '../../platform/PlatformAdapters';
+import { ignoreError } from '../ignoreError';
 import { runWithTimeout } from './runWithTimeout';
 
 /** The map must rest this long before its attribution is requested. */
@@ -26,7 +27,7 @@ export function createAttributionLoader(
       clock,
       (signal) => source.fetchAttribution(bounds, zoom, signal),
       parentSignal,
-    ).then(onLoad, () => undefined);
+    ).then(onLoad, ignoreError);
   }
 
   return {

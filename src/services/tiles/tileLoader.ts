@@ -1,6 +1,7 @@
 import type { TileId, TileImage } from '../../domain/map/tiles';
 import type { PlatformAdapters } from '../../platform/PlatformAdapters';
 import type { TileSource } from '../../platform/TileSource';
+import { ignoreError } from '../ignoreError';
 import { runWithTimeout } from './runWithTimeout';
 import type { CachedTile, TileCache } from './tileCache';
 
@@ -63,7 +64,7 @@ export function createTileLoader(
     const fetchedTile = await fetchTile(map.tileSource, load, cachedTile).catch(() => undefined);
     if (!fetchedTile) return false;
     if (fetchedTile.bytes !== cachedTile?.bytes) load.onImage(fetchedTile);
-    await cache.put(fetchedTile).catch(() => undefined);
+    await cache.put(fetchedTile).catch(ignoreError);
     return true;
   };
 }

@@ -1,5 +1,5 @@
 import { setAudioModeAsync, type InterruptionMode } from 'expo-audio';
-import { ignoreError } from '../ignoreError';
+import { ignoreError } from '../../../services/ignoreError';
 
 /** The app-wide audio mode. It ducks other apps, except while Android refuses audio focus. */
 export interface AudioSession {

@@ -1,7 +1,7 @@
 import * as Speech from 'expo-speech';
 import silence from '../../../../assets/sounds/silence.wav';
+import { ignoreError } from '../../../services/ignoreError';
 import type { SpeechSynthesizer } from '../../SpeechSynthesizer';
-import { ignoreError } from '../ignoreError';
 import type { AudioOutput } from './audioOutput';
 
 /** Android rejects a tag with a region, and would read English text in the device's language. */

@@ -1,8 +1,8 @@
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { AppState, Linking, Platform } from 'react-native';
+import { ignoreError } from '../../../services/ignoreError';
 import type { FileAccess, InputFile, OutputFile } from '../../FileAccess';
-import { ignoreError } from '../ignoreError';
 import { openIncomingFile, pickInputFile } from './inputFiles';
 import {
   createTemporaryDirectory,

@@ -1,10 +1,10 @@
 import { BackgroundSessionState, Location } from 'expo-location/next';
 import { getPresentedNotificationsAsync } from 'expo-notifications';
+import { ignoreError } from '../../../services/ignoreError';
+import { createSerialQueue } from '../../../services/serialQueue';
 import type { BackgroundService } from '../../BackgroundService';
 import type { Clock } from '../../Clock';
 import type { NotificationText } from '../../Notifier';
-import { ignoreError } from '../ignoreError';
-import { createSerialQueue } from '../serialQueue';
 
 /** Android lists a posted notification only after a delay. */
 const NOTIFICATION_DELAY_MS = 5000;

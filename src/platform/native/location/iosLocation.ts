@@ -1,10 +1,10 @@
 import type { Fix } from '../../../domain/model/fix';
+import { createSerialQueue } from '../../../services/serialQueue';
 import type { AppLifecycle } from '../../AppLifecycle';
 import type { BackgroundService } from '../../BackgroundService';
 import type { Clock } from '../../Clock';
 import type { LocationSource } from '../../LocationSource';
 import type { PlatformAdapters } from '../../PlatformAdapters';
-import { createSerialQueue } from '../serialQueue';
 import { createIosFixReader, type IosFixReader } from './iosFixReader';
 import {
   createBackgroundUpdates,

@@ -1,6 +1,8 @@
 import { Platform } from 'react-native';
+import { createSimulatedClock } from '../../../../dev/standIns/simulatedClock';
 import { createNativeMapPlatform } from './nativeMapPlatform';
 
+const clock = createSimulatedClock();
 let mockMapsConfig: object | undefined;
 
 jest.mock('expo-constants', () => ({
@@ -20,12 +22,14 @@ afterEach(() => jest.restoreAllMocks());
 
 it('has neither a native surface nor a tile source without keys', () => {
   mockMapsConfig = undefined;
-  expect(createNativeMapPlatform()).toEqual({});
+  expect(createNativeMapPlatform(clock)).toEqual({});
 });
 
 it("has a native surface only with this platform's key", () => {
   mockMapsConfig = { hasAndroidKey: true, hasIosKey: false };
-  expect(createNativeMapPlatform().loadNativeSurface !== undefined).toBe(Platform.OS === 'android');
+  expect(createNativeMapPlatform(clock).loadNativeSurface !== undefined).toBe(
+    Platform.OS === 'android',
+  );
 });
 
 it("identifies the app to the Map Tiles API with this platform's headers", async () => {
@@ -33,7 +37,9 @@ it("identifies the app to the Map Tiles API with this platform's headers", async
   mockMapsConfig = { tilesApiKey: 'test-key', androidCertSha1: 'AB:CD:EF' };
   const request = { tile: { z: 2, x: 1, y: 1 }, signal: new AbortController().signal };
 
-  await expect(createNativeMapPlatform().tileSource?.fetchTile(request)).rejects.toThrow('offline');
+  await expect(createNativeMapPlatform(clock).tileSource?.fetchTile(request)).rejects.toThrow(
+    'offline',
+  );
 
   const [url, init] = fetchMock.mock.calls[0] ?? [];
   expect(url).toBe('https://tile.googleapis.com/v1/createSession?key=test-key');

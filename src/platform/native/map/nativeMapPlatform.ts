@@ -1,8 +1,8 @@
 import Constants from 'expo-constants';
 import { getLocales } from 'expo-localization';
 import { Platform } from 'react-native';
-import { systemClock } from '../../../services/systemClock';
 import { createGoogleTileSource } from '../../../services/tiles/google/googleTileSource';
+import type { Clock } from '../../Clock';
 import type { MapPlatform } from '../../MapPlatform';
 import type { NativeMapSurface } from '../../MapSurface';
 import type { TileSource } from '../../TileSource';
@@ -19,11 +19,11 @@ interface MapsConfig {
   readonly androidCertSha1?: unknown;
 }
 
-export function createNativeMapPlatform(): MapPlatform {
+export function createNativeMapPlatform(clock: Clock): MapPlatform {
   const config = (Constants.expoConfig?.extra?.maps ?? {}) as MapsConfig;
   const hasSdkKey = Platform.OS === 'android' ? config.hasAndroidKey : config.hasIosKey;
   return {
-    tileSource: createTileSource(config),
+    tileSource: createTileSource(config, clock),
     loadNativeSurface: hasSdkKey === true ? loadGoogleSurface : undefined,
   };
 }
@@ -32,7 +32,10 @@ async function loadGoogleSurface(): Promise<NativeMapSurface> {
   return (await import('./GoogleSurface')).GoogleSurface;
 }
 
-function createTileSource({ tilesApiKey, androidCertSha1 }: MapsConfig): TileSource | undefined {
+function createTileSource(
+  { tilesApiKey, androidCertSha1 }: MapsConfig,
+  clock: Clock,
+): TileSource | undefined {
   if (typeof tilesApiKey !== 'string' || tilesApiKey === '') return undefined;
   const [locale] = getLocales();
   return createGoogleTileSource({
@@ -42,7 +45,7 @@ function createTileSource({ tilesApiKey, androidCertSha1 }: MapsConfig): TileSou
     language: locale.languageTag,
     region: locale.regionCode ?? FALLBACK_REGION,
     fetch,
-    clock: systemClock,
+    clock,
   });
 }
 

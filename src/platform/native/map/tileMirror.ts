@@ -1,5 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import type { TileImage } from '../../../domain/map/tiles';
+import { createSerialQueue } from '../../../services/serialQueue';
 import type { VisibleTile } from '../../../services/tiles/tileService';
 import type { Theme } from '../../../theme/theme';
 import { renderTile } from './renderTile';
@@ -23,7 +24,7 @@ interface FileContent {
 export function createTileMirror(): TileMirror {
   const directory = new Directory(Paths.cache, 'map-tiles');
   const contentsByKey = new Map<string, FileContent>();
-  let lastRun = Promise.resolve(false);
+  const enqueue = createSerialQueue();
 
   /** Writes under a temporary name first, so that the map never reads half a file. */
   async function writeFile(key: string, bytes: Uint8Array): Promise<void> {
@@ -61,10 +62,7 @@ export function createTileMirror(): TileMirror {
 
   return {
     directoryUri: directory.uri.replace(/\/$/, ''),
-    synchronize(tiles, theme) {
-      // After a failure some files may have been written, which the map should then show.
-      lastRun = lastRun.then(() => updateFiles(tiles, theme)).catch(() => true);
-      return lastRun;
-    },
+    // After a failure some files may have been written, which the map should then show.
+    synchronize: (tiles, theme) => enqueue(() => updateFiles(tiles, theme)).catch(() => true),
   };
 }

@@ -1,9 +1,9 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import * as SplashScreen from 'expo-splash-screen';
 import { Appearance, AppState, Platform } from 'react-native';
+import { ignoreError } from '../../../services/ignoreError';
 import { createEmitter } from '../../../store/emitter';
 import type { AppLifecycle } from '../../AppLifecycle';
-import { ignoreError } from '../ignoreError';
 
 const KEEP_AWAKE_TAG = 'driving-screen';
 

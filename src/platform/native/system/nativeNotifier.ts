@@ -1,8 +1,8 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
+import { ignoreError } from '../../../services/ignoreError';
+import { createSerialQueue } from '../../../services/serialQueue';
 import type { Notifier } from '../../Notifier';
-import { ignoreError } from '../ignoreError';
-import { createSerialQueue } from '../serialQueue';
 
 const CHANNEL_ID = 'alerts';
 

@@ -1,8 +1,8 @@
 import * as Haptics from 'expo-haptics';
 import { Platform, Vibration } from 'react-native';
+import { ignoreError } from '../../../services/ignoreError';
 import type { AppLifecycle } from '../../AppLifecycle';
 import type { Vibrator } from '../../Vibrator';
-import { ignoreError } from '../ignoreError';
 
 /** Alternating pauses and vibrations. */
 const ANDROID_ALERT_PATTERN_MS = [0, 350, 150, 350];

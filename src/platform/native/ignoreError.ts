@@ -1,4 +1,0 @@
-/** Rejection handler for a best-effort native call, whose failure leaves the caller nothing to do. */
-export function ignoreError(): void {
-  return undefined;
-}
