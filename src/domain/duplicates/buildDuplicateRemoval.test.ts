@@ -41,6 +41,6 @@ test('a conflict makes the kept point valid for any direction in the same change
 
   expect(buildDuplicateRemoval([group], 5).points).toEqual({
     before: [group.kept, ...group.duplicates],
-    after: [createTestPoint({ updatedAt: 5 })],
+    after: [createTestPoint({ updatedAt: 5, listValues: EAST_AND_WEST })],
   });
 });

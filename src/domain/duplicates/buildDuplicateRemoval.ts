@@ -1,10 +1,11 @@
 import { computeAngleDifferenceDeg } from '../geo/coordinates';
 import { createPointChangeSet, type ChangeSet } from '../model/changeSet';
-import type { Point } from '../model/point';
+import { editPoint } from '../model/pointEdits';
 import type { DuplicateGroup } from './findDuplicates';
 
 /** Two lists rarely give one camera exactly the same direction. */
 const SAME_DIRECTION_TOLERANCE_DEG = 10;
+const ANY_DIRECTION = { directionDeg: undefined, isBidirectional: undefined };
 
 /** True when a duplicate applies to traffic that the kept point's direction excludes. */
 export function hasDirectionConflict({ kept, duplicates }: DuplicateGroup): boolean {
@@ -21,7 +22,8 @@ export function hasDirectionConflict({ kept, duplicates }: DuplicateGroup): bool
 
 /**
  * "Keep first of each": deletes the duplicates. A kept point with a direction conflict becomes
- * valid for any direction, so that no direction of travel loses its alert.
+ * valid for any direction, so that no direction of travel loses its alert. That counts as
+ * an edit, so an update of the point's list does not restore the direction.
  */
 export function buildDuplicateRemoval(
   groups: readonly DuplicateGroup[],
@@ -31,11 +33,6 @@ export function buildDuplicateRemoval(
   const duplicates = groups.flatMap((group) => group.duplicates);
   return createPointChangeSet('duplicate removal', {
     before: conflictingPoints.concat(duplicates),
-    after: conflictingPoints.map((point): Point => ({
-      ...point,
-      directionDeg: undefined,
-      isBidirectional: undefined,
-      updatedAt,
-    })),
+    after: conflictingPoints.map((point) => editPoint(point, ANY_DIRECTION, updatedAt)),
   });
 }

@@ -38,6 +38,10 @@ test('presets mph for a British list, whatever the units of the user', async () 
   expect((await locate([LONDON], 'metric')).speedUnits).toBe('imperial');
 });
 
+test('presets mph for a Liberian list, as for a phone in that region', async () => {
+  expect((await locate([{ lat: 6.3, lon: -10.8 }], 'imperial')).speedUnits).toBe('imperial');
+});
+
 test('presets km/h for a French list, whatever the units of the user', async () => {
   expect((await locate([PARIS], 'imperial')).speedUnits).toBe('metric');
 });

@@ -9,7 +9,7 @@ const SINGLE_COUNTRY_SHARE = 0.95;
 const LEADING_COUNTRY_SHARE = 0.08;
 const MAX_LEADING_COUNTRY_COUNT = 3;
 
-/** Countries and territories whose road signs are in mph, as the bundled regions name them. */
+/** Where road signs are in mph, by region name. `nativeDeviceInfo.ts` has the same list by code. */
 const MPH_COUNTRY_NAMES: ReadonlySet<string> = new Set([
   'American Samoa',
   'Anguilla',
@@ -24,6 +24,7 @@ const MPH_COUNTRY_NAMES: ReadonlySet<string> = new Set([
   'Guernsey',
   'Isle of Man',
   'Jersey',
+  'Liberia',
   'Montserrat',
   'Northern Mariana Islands',
   'Puerto Rico',

@@ -8,6 +8,9 @@ import {
 } from '../../../test/helpers/importText';
 import { restartServices } from '../../../test/helpers/restartServices';
 import { startServices, type TestContext } from '../../../test/helpers/startServices';
+import { buildDuplicateRemoval } from '../../domain/duplicates/buildDuplicateRemoval';
+import { findDuplicates } from '../../domain/duplicates/findDuplicates';
+import { completeJob } from '../../domain/jobs/job';
 import type { Point } from '../../domain/model/point';
 
 /** Drops Camera 0 and adds Camera 10. */
@@ -122,6 +125,18 @@ test('an edited limit outlasts a change to the same point in the list', async ()
   await importText(context, 'february.txt', NEXT_LIST.replace('Camera 5', 'Tunnel'));
 
   expect(getPoint('Tunnel').speedLimitKmh).toBe(70);
+});
+
+test('a direction that duplicate removal dropped does not return with the update', async () => {
+  const header = 'X,Y,TYPE,SPEED,DirType,Direction\n';
+  const { library, changes } = context.services;
+  await importText(context, 'eastbound.txt', `${header}9,50,1,50,1,90`);
+  await importText(context, 'westbound.txt', `${header}9.00005,50,1,50,1,270`);
+  changes.commit(buildDuplicateRemoval(completeJob(findDuplicates(library.getPoints(), 10)), 0));
+  await importText(context, 'eastbound.txt', `${header}9,50,1,70,1,90`);
+  expect(getPoints().filter(({ lat }) => lat === 50)).toMatchObject([
+    { speedLimitKmh: 70, directionDeg: undefined },
+  ]);
 });
 
 test('a list that the tier limit cut short keeps its area when there is no fix', async () => {

@@ -2,7 +2,7 @@ import Constants from 'expo-constants';
 import { getLocales } from 'expo-localization';
 import type { DeviceInfo } from '../../DeviceInfo';
 
-/** ISO 3166 codes of the regions whose speed limits are posted in miles per hour. */
+/** Where road signs are in mph, by ISO 3166 code. `listLocation.ts` has the same list by name. */
 const MPH_REGION_CODES = new Set([
   ...['GB', 'GG', 'IM', 'JE', 'AI', 'FK', 'KY', 'MS', 'SH', 'TC', 'VG'],
   ...['US', 'AS', 'GU', 'MP', 'PR', 'VI'],
