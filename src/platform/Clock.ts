@@ -3,6 +3,6 @@ export interface Clock {
   now(): number;
   /** Returns a function that cancels the timer. It is late while a locked Android phone sleeps. */
   startTimer(callback: () => void, delayMs: number): () => void;
-  /** Resolves in a later macrotask, after input and rendering have had a turn. */
+  /** Resolves in a later macrotask, after pending input and rendering. */
   yieldToEventLoop(): Promise<void>;
 }

@@ -5,8 +5,8 @@ export interface SoundRequest {
   readonly loop: boolean;
   readonly playbackRate: number;
   /**
-   * Called about once a second during playback, from native status events. It is the only clock
-   * that runs in the Android background when no fix arrives.
+   * Called about once a second during playback, from native status events. Unlike a timer, it
+   * is on time while a locked Android phone sleeps.
    */
   readonly onProgress?: () => void;
   /** Called once when the sound ends or fails; not after `stop` or a later `play`. */

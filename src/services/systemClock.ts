@@ -5,9 +5,7 @@ export const systemClock: Clock = {
   now: () => Date.now(),
   startTimer(callback, delayMs) {
     const timer = setTimeout(callback, delayMs);
-    return () => {
-      clearTimeout(timer);
-    };
+    return () => clearTimeout(timer);
   },
   yieldToEventLoop: () => new Promise((resolve) => setTimeout(resolve, 0)),
 };

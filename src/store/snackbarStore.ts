@@ -22,11 +22,7 @@ export function createSnackbarStore(): SnackbarStore {
   const { setState, ...store } = createStore<{ readonly message?: SnackbarMessage }>(() => ({}));
   return {
     ...store,
-    show: (message) => {
-      setState({ message });
-    },
-    dismiss: () => {
-      setState({ message: undefined });
-    },
+    show: (message) => setState({ message }),
+    dismiss: () => setState({ message: undefined }),
   };
 }

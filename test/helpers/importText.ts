@@ -1,3 +1,4 @@
+import type { Point } from '../../src/domain/model/point';
 import { createExportFile, type ExportFormat } from '../../src/services/export/createExportFile';
 import type { ImportChoices, ImportPreview } from '../../src/services/import/importState';
 import { flushPromises, type TestContext } from './startServices';
@@ -32,6 +33,12 @@ export function getPreview({ services }: TestContext): ImportPreview {
   const { status, preview, failure } = services.importer.getState();
   if (status === 'ready' && preview) return preview;
   throw new Error(`Expected a preview: status=${status}, failure=${failure?.message ?? 'none'}`);
+}
+
+export function getPointByName({ services }: TestContext, name: string): Point {
+  const point = services.library.getPoints().find((candidate) => candidate.name === name);
+  if (!point) throw new Error(`Expected a point: name=${name}`);
+  return point;
 }
 
 /** The text of an export of the whole library. */

@@ -1,4 +1,5 @@
 import * as fc from 'fast-check';
+import { createTestPoint } from '../../../test/helpers/createTestPoint';
 import { createLibraryStore } from '../../store/library/libraryStore';
 import {
   computeAngleDifferenceDeg,
@@ -119,19 +120,9 @@ test.each([
         const references = placements.map((placement, sequence) => {
           const { fixIndex, bearingDeg, distanceM, directionDeg, enabled } = placement;
           const category = sequence % 2 === 0 ? first : second;
-          const point: Point = {
-            ...computeDestination(fixes[fixIndex] ?? start, bearingDeg, distanceM),
-            id: String(sequence),
-            name: '',
-            categoryId: category.id,
-            source: 'txt',
-            createdAt: 0,
-            updatedAt: 0,
-            sequence,
-            directionDeg,
-            enabled,
-          };
-          return new ReferencePoint(point, category);
+          const position = computeDestination(fixes[fixIndex] ?? start, bearingDeg, distanceM);
+          const fields = { ...position, categoryId: category.id, directionDeg, enabled };
+          return new ReferencePoint(createTestPoint(fields, sequence), category);
         });
         const library = createLibraryStore(() => Infinity);
         library.load(

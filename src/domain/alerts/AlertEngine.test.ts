@@ -1,23 +1,13 @@
+import { createTestPoint } from '../../../test/helpers/createTestPoint';
 import { getRoadPosition } from '../../../test/helpers/drive';
 import { createLibraryStore } from '../../store/library/libraryStore';
 import type { Coordinates } from '../geo/coordinates';
 import { UNCATEGORISED, type CategoryChanges } from '../model/category';
 import type { Fix } from '../model/fix';
-import type { Point } from '../model/point';
 import { AlertEngine } from './AlertEngine';
 
 function createEngine(positions: Coordinates[], fields: CategoryChanges = {}): AlertEngine {
-  const points = positions.map((position, sequence): Point => ({
-    ...position,
-    sequence,
-    id: String(sequence),
-    name: 'Camera',
-    categoryId: UNCATEGORISED.id,
-    enabled: true,
-    source: 'txt',
-    createdAt: 0,
-    updatedAt: 0,
-  }));
+  const points = positions.map(createTestPoint);
   const library = createLibraryStore(() => Infinity);
   library.load(points, [{ ...UNCATEGORISED, radiusM: 400, ...fields }]);
   return new AlertEngine(library, () => true);

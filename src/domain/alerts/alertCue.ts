@@ -22,7 +22,9 @@ export function selectAlertCue(
   const alertingStates = states.filter((state) => state.phase === 'alerting');
   if (alertingStates.length === 0) return undefined;
 
-  const nearest = alertingStates.reduce((best, state) => (outranks(state, best) ? state : best));
+  const nearest = alertingStates.reduce((best, state) =>
+    hasHigherPriority(state, best) ? state : best,
+  );
   const isAudible = !isMuted && !nearest.category.mute;
   const coversNearest = ({ announcement, point }: PointState): boolean =>
     (isAudible ? announcement === 'audible' : announcement !== 'none') &&
@@ -35,7 +37,7 @@ export function selectAlertCue(
   };
 }
 
-function outranks(state: PointState, other: PointState): boolean {
+function hasHigherPriority(state: PointState, other: PointState): boolean {
   if (state.category.mute !== other.category.mute) return other.category.mute;
   return state.distanceM < other.distanceM;
 }

@@ -27,7 +27,7 @@ function findGroupsByBruteForce(positions: readonly Coordinates[], toleranceM: n
   return Array.from(groups.values());
 }
 
-function placeNorthOfDelft(distancesM: readonly number[]): Coordinates[] {
+function buildPositionsNorthOfDelft(distancesM: readonly number[]): Coordinates[] {
   return distancesM.map((distanceM) => computeDestination(DELFT, 0, distanceM));
 }
 
@@ -53,21 +53,21 @@ test.each([
 });
 
 test('groups do not chain: 20 points 8 m apart keep 10 at a 10 m tolerance', () => {
-  const positions = placeNorthOfDelft(Array.from({ length: 20 }, (_, index) => index * 8));
+  const positions = buildPositionsNorthOfDelft(Array.from({ length: 20 }, (_, index) => index * 8));
 
   expect(findGroups(positions, 10).map((group) => group.length)).toEqual(Array(10).fill(2));
 });
 
 test('the tolerance is inclusive', () => {
-  expect(findGroups(placeNorthOfDelft([0, 10, -10.001]), 10)).toEqual([[0, 1]]);
+  expect(findGroups(buildPositionsNorthOfDelft([0, 10, -10.001]), 10)).toEqual([[0, 1]]);
 });
 
 test('a point within reach of two kept points joins the nearer one', () => {
-  expect(findGroups(placeNorthOfDelft([0, 15, 9]), 10)).toEqual([[1, 2]]);
+  expect(findGroups(buildPositionsNorthOfDelft([0, 15, 9]), 10)).toEqual([[1, 2]]);
 });
 
 test('tolerance 0 matches only equal positions', () => {
-  expect(findGroups(placeNorthOfDelft([0, 0.001, 0]), 0)).toEqual([[0, 2]]);
+  expect(findGroups(buildPositionsNorthOfDelft([0, 0.001, 0]), 0)).toEqual([[0, 2]]);
 });
 
 test.each([

@@ -66,8 +66,8 @@ test('any position copied with decimal points or commas parses back', async () =
       createDegrees(180),
       decimalMark,
       separator,
-      (lat, lon, mark, gap) => {
-        const text = [lat, lon].map((value) => value.toFixed(5).replace('.', mark)).join(gap);
+      (lat, lon, mark, delimiter) => {
+        const text = [lat, lon].map((value) => value.toFixed(5).replace('.', mark)).join(delimiter);
         expect(parseCoordinatePair(text)).toEqual({ lat, lon });
       },
     ),

@@ -15,7 +15,7 @@ const CAMERA = createTestPoint({
   directionDeg: 42.5,
 });
 
-function editPoint(
+function parseEdits(
   edits: Partial<PointFormValues>,
   units: Units = 'metric',
   point = CAMERA,
@@ -24,13 +24,13 @@ function editPoint(
 }
 
 test('untouched fields are not among the changes, although the form rounds them', () => {
-  expect(editPoint({ name: ' A13 ' })).toStrictEqual({ changes: { name: 'A13' }, errors: {} });
+  expect(parseEdits({ name: ' A13 ' })).toStrictEqual({ changes: { name: 'A13' }, errors: {} });
 });
 
 test('an untouched field that breaks a rule does not block other changes', () => {
   const point = createTestPoint({ name: '', speedLimitKmh: 10 });
 
-  expect(editPoint({ enabled: false }, 'imperial', point)).toStrictEqual({
+  expect(parseEdits({ enabled: false }, 'imperial', point)).toStrictEqual({
     changes: { enabled: false },
     errors: {},
   });
@@ -49,51 +49,51 @@ test.each([
   [{ lon: '-180.1' }, { lon: 'Enter a longitude from -180 to 180.' }],
   [{ lat: '' }, { lat: 'Enter the latitude as a number, such as 52.0258.' }],
 ])('%j is refused with its cause', (edits, expectedErrors) => {
-  expect(editPoint(edits).errors).toEqual(expectedErrors);
+  expect(parseEdits(edits).errors).toEqual(expectedErrors);
 });
 
 test('the ends of the coordinate ranges are valid', () => {
-  expect(editPoint({ lat: '-90', lon: '180' }).changes).toEqual({ lat: -90, lon: 180 });
+  expect(parseEdits({ lat: '-90', lon: '180' }).changes).toEqual({ lat: -90, lon: 180 });
 });
 
 test.each(['9', '301', '50.5', 'fast', '30 mph'])(
   'the metric limit %j is refused',
   (speedLimit) => {
-    expect(editPoint({ speedLimit }).errors).toEqual({
+    expect(parseEdits({ speedLimit }).errors).toEqual({
       speedLimit: 'Enter a whole number from 10 to 300 km/h, or leave it empty.',
     });
   },
 );
 
 test.each(['70', ' 70 MPH'])('the imperial limit %j is stored in km/h', (speedLimit) => {
-  expect(editPoint({ speedLimit }, 'imperial').changes).toEqual({ speedLimitKmh: 112.65 });
+  expect(parseEdits({ speedLimit }, 'imperial').changes).toEqual({ speedLimitKmh: 112.65 });
 });
 
 test('an imperial limit states its range in mph', () => {
-  expect(editPoint({ speedLimit: '6' }, 'imperial').errors.speedLimit).toContain('7 to 186 mph');
+  expect(parseEdits({ speedLimit: '6' }, 'imperial').errors.speedLimit).toContain('7 to 186 mph');
 });
 
 test('emptying the limit and the note removes them', () => {
-  expect(editPoint({ speedLimit: ' ', note: '' }).changes).toStrictEqual({
+  expect(parseEdits({ speedLimit: ' ', note: '' }).changes).toStrictEqual({
     speedLimitKmh: undefined,
     note: undefined,
   });
 });
 
 test('switching to both ways keeps the exact direction', () => {
-  expect(editPoint({ directionMode: 'bothWays' }).changes).toEqual({
+  expect(parseEdits({ directionMode: 'bothWays' }).changes).toEqual({
     directionDeg: 42.5,
     isBidirectional: true,
   });
 });
 
 test('switching to any direction removes the direction', () => {
-  expect(editPoint({ directionMode: 'any' }).changes).toStrictEqual({
+  expect(parseEdits({ directionMode: 'any' }).changes).toStrictEqual({
     directionDeg: undefined,
     isBidirectional: undefined,
   });
 });
 
 test('a heading that was set and then hidden by "any" is no change', () => {
-  expect(editPoint({ directionDeg: 90 }, 'metric', createTestPoint()).changes).toStrictEqual({});
+  expect(parseEdits({ directionDeg: 90 }, 'metric', createTestPoint()).changes).toStrictEqual({});
 });

@@ -40,7 +40,7 @@ export function* findEarlierImport(
   );
   if (update) return { categoryId: update.categoryId, isUpdate: true };
 
-  // A category that the tier limit cut short holds no more of the file than there is room for.
+  // A category that the tier limit truncated holds at most as many points as the limit allows.
   const countImportable = ({ importedCount }: CategoryOverlap): number =>
     Math.min(fileKeys.size, countFreeSlots(library) + importedCount);
   const part = overlaps.find(

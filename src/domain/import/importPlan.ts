@@ -58,7 +58,7 @@ export const NO_COUNTS: ImportCounts = {
   overLimit: 0,
 };
 
-/** A library over its limit, as after a merge on upgrade, has no room but loses nothing. */
+/** 0 for a library over its limit, as after a merge on upgrade. */
 export function countFreeSlots({ points, pointLimit }: LibrarySnapshot): number {
   return Math.max(0, pointLimit - points.length);
 }

@@ -10,44 +10,50 @@ const LONDON = { lat: 51.51, lon: -0.13 };
 const BELFAST = { lat: 54.6, lon: -5.99 };
 const TORONTO = { lat: 43.65, lon: -79.38 };
 
-async function locate(points: readonly Coordinates[], userUnits?: Units): Promise<ListLocation> {
+async function locatePoints(
+  points: readonly Coordinates[],
+  userUnits?: Units,
+): Promise<ListLocation> {
   return locateList(points, await loadRegions(), userUnits);
 }
 
-function repeat(position: Coordinates, count: number): Coordinates[] {
+function repeatPosition(position: Coordinates, count: number): Coordinates[] {
   return new Array<Coordinates>(count).fill(position);
 }
 
 test('names the country that holds nearly all points, despite an outlier', async () => {
-  const points = [...repeat(PARIS, 50), ...repeat(MARSEILLE, 49), TORONTO];
+  const points = [...repeatPosition(PARIS, 50), ...repeatPosition(MARSEILLE, 49), TORONTO];
 
-  expect(await locate(points)).toEqual({ countryNames: ['France'], speedUnits: 'metric' });
+  expect(await locatePoints(points)).toEqual({ countryNames: ['France'], speedUnits: 'metric' });
 });
 
 test('names the leading countries of an international list, largest first', async () => {
-  const { countryNames } = await locate([...repeat(BERLIN, 30), ...repeat(PARIS, 70)]);
+  const { countryNames } = await locatePoints([
+    ...repeatPosition(BERLIN, 30),
+    ...repeatPosition(PARIS, 70),
+  ]);
 
   expect(countryNames).toEqual(['France', 'Germany']);
 });
 
 test('names no country for a list at sea', async () => {
-  expect((await locate([{ lat: 30, lon: -45 }])).countryNames).toEqual([]);
+  expect((await locatePoints([{ lat: 30, lon: -45 }])).countryNames).toEqual([]);
 });
 
 test('presets mph for a British list, whatever the units of the user', async () => {
-  expect((await locate([LONDON], 'metric')).speedUnits).toBe('imperial');
+  expect((await locatePoints([LONDON], 'metric')).speedUnits).toBe('imperial');
 });
 
 test('presets mph for a Liberian list, as for a phone in that region', async () => {
-  expect((await locate([{ lat: 6.3, lon: -10.8 }], 'imperial')).speedUnits).toBe('imperial');
+  expect((await locatePoints([{ lat: 6.3, lon: -10.8 }], 'imperial')).speedUnits).toBe('imperial');
 });
 
 test('presets km/h for a French list, whatever the units of the user', async () => {
-  expect((await locate([PARIS], 'imperial')).speedUnits).toBe('metric');
+  expect((await locatePoints([PARIS], 'imperial')).speedUnits).toBe('metric');
 });
 
 test('presets km/h for an international list that includes Britain', async () => {
-  expect((await locate([LONDON, LONDON, BERLIN])).speedUnits).toBe('metric');
+  expect((await locatePoints([LONDON, LONDON, BERLIN])).speedUnits).toBe('metric');
 });
 
 test.each([
@@ -56,6 +62,6 @@ test.each([
 ] as const)(
   'the units of the user decide between overlapping boxes: %j',
   async (city, units, name) => {
-    expect(await locate([city], units)).toEqual({ countryNames: [name], speedUnits: units });
+    expect(await locatePoints([city], units)).toEqual({ countryNames: [name], speedUnits: units });
   },
 );

@@ -9,7 +9,7 @@ import { planReplace } from './planReplace';
 
 const CAMERA: ParsedPoint = { lat: 52, lon: 4, name: 'Camera', source: 'txt' };
 
-function plan(
+function buildPlan(
   existing: readonly Point[],
   file: readonly ParsedPoint[],
   pointLimit = 500,
@@ -30,7 +30,7 @@ test('leaves the category with exactly the points of the file', async () => {
   const property = fc.property(listArbitrary, listArbitrary, (oldList, newList) => {
     const existing = oldList.map(createTestPoint);
 
-    const { deletedPoints, updates, newPoints } = plan(existing, newList);
+    const { deletedPoints, updates, newPoints } = buildPlan(existing, newList);
 
     const replacedPoints = [...deletedPoints, ...updates.map(({ before }) => before)];
     const keptPoints = existing.filter((point) => !replacedPoints.includes(point));
@@ -44,24 +44,24 @@ test('a new camera does not take the identity of another at the same position', 
   const northbound = { ...CAMERA, directionDeg: 0 };
   const southbound = { ...CAMERA, directionDeg: 180 };
 
-  const { newPoints, updates } = plan([createTestPoint(northbound)], [southbound, northbound]);
+  const { newPoints, updates } = buildPlan([createTestPoint(northbound)], [southbound, northbound]);
 
   expect({ newPoints, updates }).toEqual({ newPoints: [southbound], updates: [] });
 });
 
 test('a position rounded to five decimals is unchanged', () => {
-  const { counts } = plan([createTestPoint({ lat: 52.000002 })], [CAMERA]);
+  const { counts } = buildPlan([createTestPoint({ lat: 52.000002 })], [CAMERA]);
 
   expect(counts).toMatchObject({ added: 0, removed: 0, unchanged: 1 });
 });
 
 test('does not double a hand-made point that the file also lists', () => {
-  expect(plan([createTestPoint({ source: 'manual' })], [CAMERA]).newPoints).toEqual([]);
+  expect(buildPlan([createTestPoint({ source: 'manual' })], [CAMERA]).newPoints).toEqual([]);
 });
 
-test('reuses the room of the replaced points in a library over its limit', () => {
+test('reuses the slots of the replaced points in a library over its limit', () => {
   const existing = [1, 2, 3].map((lat, index) => createTestPoint({ lat }, index));
   const file = [4, 5, 6, 7].map((lat) => ({ ...CAMERA, lat }));
 
-  expect(plan(existing, file, 2).counts).toMatchObject({ added: 3, removed: 3, overLimit: 1 });
+  expect(buildPlan(existing, file, 2).counts).toMatchObject({ added: 3, removed: 3, overLimit: 1 });
 });

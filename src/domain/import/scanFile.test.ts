@@ -17,38 +17,38 @@ function* readPoints(onPoints: PointBatchHandler): Job<ReadResult> {
   return { ...counts, format: 'txt', skippedRows: [], hasUnitlessLimits: false };
 }
 
-function scan(options?: ScanOptions): FileScan {
+function scanPoints(options?: ScanOptions): FileScan {
   return completeJob(scanFile(readPoints, options));
 }
 
 test('keeps every point of a file within the maximum', () => {
-  expect(scan().points).toEqual(POINTS);
-  expect(isScanComplete(scan())).toBe(true);
+  expect(scanPoints().points).toEqual(POINTS);
+  expect(isScanComplete(scanPoints())).toBe(true);
 });
 
 test('counts the points past the maximum without keeping them', () => {
-  expect(scan({ maxPointCount: 10 })).toMatchObject({
+  expect(scanPoints({ maxPointCount: 10 })).toMatchObject({
     points: POINTS.slice(0, 10),
     pointCount: 1000,
   });
 });
 
 test('keeps the nearest points wherever they are in the file', () => {
-  const { points } = scan({ maxPointCount: 5, origin: { lat: 0, lon: 70 } });
+  const { points } = scanPoints({ maxPointCount: 5, origin: { lat: 0, lon: 70 } });
 
   expect(points).toEqual(POINTS.slice(698, 703));
 });
 
 test('previews the first 20 points even when they are not kept', () => {
-  const { firstPoints } = scan({ maxPointCount: 5, origin: { lat: 0, lon: 70 } });
+  const { firstPoints } = scanPoints({ maxPointCount: 5, origin: { lat: 0, lon: 70 } });
 
   expect(firstPoints).toEqual(POINTS.slice(0, 20));
 });
 
 test('applies the region before the maximum', () => {
-  expect(scan({ maxPointCount: 5, region: REGION }).points).toEqual(POINTS.slice(900, 903));
+  expect(scanPoints({ maxPointCount: 5, region: REGION }).points).toEqual(POINTS.slice(900, 903));
 });
 
 test('filtering a complete scan equals scanning with the region', () => {
-  expect(completeJob(filterScan(scan(), REGION))).toEqual(scan({ region: REGION }));
+  expect(completeJob(filterScan(scanPoints(), REGION))).toEqual(scanPoints({ region: REGION }));
 });

@@ -16,7 +16,7 @@ export interface FileScan {
   readonly firstPoints: readonly ParsedPoint[];
   /** In file order. When the file holds more than any tier does: the nearest, or the first. */
   readonly points: readonly ParsedPoint[];
-  /** The number of points in the region, including those that `points` has no room for. */
+  /** The number of points in the region, including those that were truncated from `points`. */
   readonly pointCount: number;
 }
 

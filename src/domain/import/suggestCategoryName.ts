@@ -4,7 +4,7 @@ import { findCategoryByName } from '../model/categoryRules';
 const FALLBACK_NAME = 'Imported points';
 const EXTENSION = /\.[a-z\d]{1,7}$/i;
 const WORD_SEPARATORS = /[\s_-]+/g;
-/** Leaves room for a number that makes the name unique. */
+/** Reserves four characters for a number that makes the name unique. */
 const MAX_BASE_NAME_LENGTH = MAX_CATEGORY_NAME_LENGTH - 4;
 const TRAILING_HIGH_SURROGATE = /[\ud800-\udbff]$/;
 
@@ -12,8 +12,10 @@ const TRAILING_HIGH_SURROGATE = /[\ud800-\udbff]$/;
 export function suggestCategoryName(fileName: string, categories: readonly Category[]): string {
   const words = fileName.replace(EXTENSION, '').replace(WORD_SEPARATORS, ' ').trim();
   const baseName =
-    capitalize(words).slice(0, MAX_BASE_NAME_LENGTH).replace(TRAILING_HIGH_SURROGATE, '').trim() ||
-    FALLBACK_NAME;
+    capitalizeWords(words)
+      .slice(0, MAX_BASE_NAME_LENGTH)
+      .replace(TRAILING_HIGH_SURROGATE, '')
+      .trim() || FALLBACK_NAME;
 
   let name = baseName;
   for (let ordinal = 2; findCategoryByName(categories, name); ordinal++) {
@@ -23,7 +25,7 @@ export function suggestCategoryName(fileName: string, categories: readonly Categ
 }
 
 /** A name that already has capitals is left as its author wrote it. */
-function capitalize(text: string): string {
+function capitalizeWords(text: string): string {
   if (text !== text.toLowerCase()) return text;
   return text.replace(/(^| )\S/g, (initial) => initial.toUpperCase());
 }

@@ -1,5 +1,6 @@
 import * as fc from 'fast-check';
 import { generateCameras } from '../../../dev/sampleData/generateCameras';
+import { createTestPoint } from '../../../test/helpers/createTestPoint';
 import { isInBounds } from '../geo/bounds';
 import type { Coordinates } from '../geo/coordinates';
 import { SpatialGrid } from '../geo/SpatialGrid';
@@ -20,18 +21,7 @@ const TABLET = { width: 1366, height: 1024 };
 const PARIS = { lat: 48.86, lon: 2.35 };
 
 function createPoints(positions: readonly Coordinates[]): Point[] {
-  return positions.map(({ lat, lon }, sequence) => ({
-    id: `point-${sequence}`,
-    sequence,
-    lat,
-    lon,
-    name: 'Camera',
-    categoryId: 'cameras',
-    enabled: true,
-    source: 'txt',
-    createdAt: 0,
-    updatedAt: 0,
-  }));
+  return positions.map(createTestPoint);
 }
 
 function createIndex(points: readonly Point[]): CellIndex {
@@ -49,7 +39,7 @@ describe('with 100,000 points', () => {
   const index = createIndex(points);
   const zooms = Array.from({ length: 37 }, (_value, step) => 2 + step / 2);
 
-  it.each([PHONE, TABLET])('selects at most 300 markers at every zoom on %j', (size) => {
+  test.each([PHONE, TABLET])('selects at most 300 markers at every zoom on %j', (size) => {
     const markerCounts = zooms.map((zoom) => {
       const markers = selectMarkers(index, { ...PARIS, ...size, zoom });
       return markers.points.length + markers.clusters.length;
@@ -57,7 +47,7 @@ describe('with 100,000 points', () => {
     expect(Math.max(...markerCounts)).toBeLessThanOrEqual(MAX_MARKER_COUNT);
   });
 
-  it('stands for every visible point exactly once', async () => {
+  test('represents every visible point exactly once', async () => {
     const cameraArbitrary = fc.record({
       lat: fc.double({ min: 48.8, max: 48.9, noNaN: true }),
       lon: fc.double({ min: 2.3, max: 2.4, noNaN: true }),
@@ -78,7 +68,7 @@ describe('with 100,000 points', () => {
     );
   });
 
-  it('labels each cluster with its number of points', () => {
+  test('labels each cluster with its number of points', () => {
     const { clusters } = selectMarkers(index, { ...PARIS, ...PHONE, zoom: 6 });
     expect(clusters.length).toBeGreaterThan(5);
     expect(clusters.map(({ count }) => count)).toEqual(
@@ -88,7 +78,7 @@ describe('with 100,000 points', () => {
 });
 
 describe('selectMarkers', () => {
-  it.each([
+  test.each([
     [MAX_MARKER_COUNT, MAX_MARKER_COUNT],
     [MAX_MARKER_COUNT + 1, 0],
   ])('turns %i coincident points into %i single markers', (pointCount, expectedCount) => {
@@ -98,14 +88,14 @@ describe('selectMarkers', () => {
     );
   });
 
-  it.each([4, 16])('includes both sides of the antimeridian at zoom %i', (zoom) => {
+  test.each([4, 16])('includes both sides of the antimeridian at zoom %i', (zoom) => {
     const points = createPoints([179.9999, 180, -180, -179.9999].map((lon) => ({ lat: -17, lon })));
     expect(
       selectMarkers(createIndex(points), { lat: -17, lon: 180, zoom, ...PHONE }).points,
     ).toEqual(points);
   });
 
-  it.each([4, 16])('shows points at the poles on the edges of the map at zoom %i', (zoom) => {
+  test.each([4, 16])('shows points at the poles on the edges of the map at zoom %i', (zoom) => {
     const points = createPoints([90, -90].map((lat) => ({ lat, lon: 10 })));
     for (const point of points) {
       expect(selectMarkers(createIndex(points), { ...point, zoom, ...PHONE }).points).toEqual([
@@ -120,11 +110,11 @@ describe('clusterOverlappingPoints', () => {
   const points = createPoints(generateCameras(MAX_MARKER_COUNT));
   const markers = clusterOverlappingPoints({ points, clusters: [] }, zoom);
 
-  it('keeps every point', () => {
+  test('keeps every point', () => {
     expect(new Set(listMarkedPoints(markers))).toEqual(new Set(points));
   });
 
-  it('leaves no two markers overlapping', () => {
+  test('leaves no two markers overlapping', () => {
     const positions = [...markers.points, ...markers.clusters].map(({ lat, lon }) => ({
       x: projectLongitude(lon) * getWorldSize(zoom),
       y: projectLatitude(lat) * getWorldSize(zoom),
@@ -136,7 +126,7 @@ describe('clusterOverlappingPoints', () => {
   });
 });
 
-it.each([
+test.each([
   [999, '999'],
   [1204, '1.2k'],
   [9960, '10k'],

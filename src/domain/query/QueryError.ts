@@ -1,7 +1,7 @@
 import { UserFacingError } from '../model/UserFacingError';
 import type { Span } from './queryNode';
 
-/** A fault in a query. `span` is the faulty part, and is empty where something is missing. */
+/** An invalid query. `span` is the invalid part, and is empty where something is missing. */
 export class QueryError extends UserFacingError {
   override readonly name: string = 'QueryError';
   readonly query: string;

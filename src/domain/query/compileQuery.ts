@@ -28,7 +28,7 @@ export interface CompiledQuery {
   createMatcher(points: readonly Point[], context: QueryContext): Job<PointMatcher>;
 }
 
-/** Throws a `QueryError` when `query` has a fault. An empty query matches every point. */
+/** Throws a `QueryError` when `query` is invalid. An empty query matches every point. */
 export function compileQuery(query: string): CompiledQuery {
   const root = parseQuery(query);
   const terms = listTerms(root);

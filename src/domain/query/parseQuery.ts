@@ -9,7 +9,7 @@ const MAX_QUERY_LENGTH = 2000;
 const MAX_NESTING_DEPTH = 64;
 
 /**
- * Parses a name search, or an expression of this grammar. Throws a `QueryError` at the first fault.
+ * Parses a name search, or an expression of this grammar. Throws a `QueryError` at the first error.
  *
  *     disjunction = conjunction { "or" conjunction }
  *     conjunction = operand { "and" operand }
@@ -31,7 +31,7 @@ export function parseQuery(query: string): QueryNode {
   return root;
 }
 
-/** Returns undefined for a query that has a fault. */
+/** Returns undefined for an invalid query. */
 export function tryParseQuery(query: string): QueryNode | undefined {
   try {
     return parseQuery(query);

@@ -146,16 +146,20 @@ test('random text gives a result or an error with a position inside the text', a
     fc.constantFrom(...'( ) , < >= = != ! ~ " “ ’'.split(' '), ' ', ' '),
     fc.string({ unit: 'binary', maxLength: 2 }),
   );
-  const property = fc.property(fc.array(fragment), fc.constantFrom('', ' '), (fragments, gap) => {
-    const text = fragments.join(gap);
-    try {
-      expect(points).toEqual(expect.arrayContaining(runQuery(text, points, POSITION)));
-    } catch (error) {
-      if (!(error instanceof QueryError)) throw error;
-      expect(error.message).toContain(`at position ${error.position}.`);
-      expect(error.span.start).toBeLessThanOrEqual(error.span.end);
-      expect(error.span.end).toBeLessThanOrEqual(text.length);
-    }
-  });
+  const property = fc.property(
+    fc.array(fragment),
+    fc.constantFrom('', ' '),
+    (fragments, delimiter) => {
+      const text = fragments.join(delimiter);
+      try {
+        expect(points).toEqual(expect.arrayContaining(runQuery(text, points, POSITION)));
+      } catch (error) {
+        if (!(error instanceof QueryError)) throw error;
+        expect(error.message).toContain(`at position ${error.position}.`);
+        expect(error.span.start).toBeLessThanOrEqual(error.span.end);
+        expect(error.span.end).toBeLessThanOrEqual(text.length);
+      }
+    },
+  );
   await fc.assert(property, { numRuns: 5000 });
 });

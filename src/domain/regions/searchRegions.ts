@@ -49,14 +49,18 @@ export function searchRegions(index: RegionIndex, text: string): Region[] {
   }
 
   const wordStarts = query.split(/(?= )/);
-  const longestWord = wordStarts.reduce((a, b) => (b.length > a.length ? b : a)).trim();
-  const matches: { region: Region; rank: number; position: number }[] = [];
+  const longestWord = wordStarts
+    .reduce((longest, word) => (word.length > longest.length ? word : longest))
+    .trim();
+  const matches: { region: Region; rank: number; matchIndex: number }[] = [];
   for (const entry of index) {
     if (!entry.names.includes(longestWord) && !entry.countryNames.includes(longestWord)) continue;
     const rank = rankEntry(entry, query, wordStarts);
-    if (rank !== undefined) matches.push({ region: entry.region, rank, position: matches.length });
+    if (rank !== undefined)
+      matches.push({ region: entry.region, rank, matchIndex: matches.length });
   }
-  matches.sort((first, second) => first.rank - second.rank || first.position - second.position);
+  // `matchIndex` breaks ties, so that the order does not depend on a stable sort.
+  matches.sort((first, second) => first.rank - second.rank || first.matchIndex - second.matchIndex);
   return matches.map(({ region }) => region);
 }
 

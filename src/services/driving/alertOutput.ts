@@ -33,26 +33,28 @@ export function createAlertOutput(
     const cue = alert && engine.getCue(isMuted);
     const isFastEnough = fix !== undefined && reachesSpeed(fix, settings.getState().minSpeedKmh);
     // The point that may speak and loop: it has sounded, and is neither passed nor muted.
-    const sounded =
+    const soundedState =
       cue?.isAudible && cue.announced?.phase === 'alerting' ? cue.announced : undefined;
 
     if (!cue) clearAlert();
-    stopObsoletePlayback(sounded, isFastEnough);
+    stopObsoletePlayback(soundedState, isFastEnough);
     const playbackKind = channel.getPlayback()?.kind;
     if (!cue || !isFastEnough || playbackKind === 'alert') return;
 
-    if (!cue.announced) announce(cue);
-    else if (sounded && (!playbackKind || playbackKind === 'loop')) continueAlert(sounded);
+    if (!cue.announced) announceCue(cue);
+    else if (soundedState && (!playbackKind || playbackKind === 'loop'))
+      continueAlert(soundedState);
   }
 
-  function stopObsoletePlayback(sounded: PointState | undefined, isFastEnough: boolean): void {
+  function stopObsoletePlayback(soundedState: PointState | undefined, isFastEnough: boolean): void {
     const playback = channel.getPlayback();
     if (!playback) return;
-    const isForSoundedPoint = sounded !== undefined && playback.pointId === sounded.point.id;
+    const isForSoundedPoint =
+      soundedState !== undefined && playback.pointId === soundedState.point.id;
     const isObsolete = {
       alert: drive.getState().isMuted || isCategoryMuted(playback.pointId),
       speech: !isForSoundedPoint,
-      loop: !isForSoundedPoint || !sounded.category.loop || !isFastEnough,
+      loop: !isForSoundedPoint || !soundedState.category.loop || !isFastEnough,
       preview: false,
       notice: false,
     }[playback.kind];
@@ -63,7 +65,7 @@ export function createAlertOutput(
     return engine.getStates().some(({ point, category }) => point.id === pointId && category.mute);
   }
 
-  function announce(cue: AlertCue): void {
+  function announceCue(cue: AlertCue): void {
     const { point, category } = cue.nearest;
     engine.recordAnnouncement(cue);
     if (category.vibrate) vibrator.vibrateForAlert();

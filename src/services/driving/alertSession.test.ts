@@ -91,7 +91,7 @@ describe('alerts', () => {
 });
 
 describe('sampling', () => {
-  test('fast sampling lasts until its last holder releases it', async () => {
+  test('fast sampling lasts until its last request is released', async () => {
     const { car, services, standIns } = await startDrive();
     const releaseFirst = services.driving.requestFastSampling();
     const releaseSecond = services.driving.requestFastSampling();

@@ -31,7 +31,7 @@ export function createAlertSession(
   const { adapters, drive, library, settings } = core;
   const engine = new AlertEngine(library, scope.includesPoint);
   const output = createAlertOutput(core, engine, channel);
-  const fastSamplingHolds = new Set<symbol>();
+  const fastSamplingRequests = new Set<symbol>();
   let lastFastEnoughAt = -Infinity;
   let isSpeechPrepared = false;
 
@@ -58,7 +58,7 @@ export function createAlertSession(
     const proximity = fix && engine.processFix(fix, minSpeedKmh);
     if (fix && reachesSpeed(fix, minSpeedKmh)) lastFastEnoughAt = fix.at;
 
-    const isFastSampling = fastSamplingHolds.size > 0 && adapters.lifecycle.isInForeground();
+    const isFastSampling = fastSamplingRequests.size > 0 && adapters.lifecycle.isInForeground();
     feed.requestIntervalS(
       proximity && !isFastSampling
         ? computeSamplingIntervalS(fix, proximity.distanceToRadiusM, batterySaver)
@@ -118,11 +118,11 @@ export function createAlertSession(
     },
 
     requestFastSampling() {
-      const hold = Symbol('fastSampling');
-      fastSamplingHolds.add(hold);
+      const request = Symbol('fastSampling');
+      fastSamplingRequests.add(request);
       evaluateAlerts();
       return () => {
-        if (fastSamplingHolds.delete(hold)) evaluateAlerts();
+        if (fastSamplingRequests.delete(request)) evaluateAlerts();
       };
     },
   };

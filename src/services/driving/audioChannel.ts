@@ -21,7 +21,7 @@ export interface AudioChannel {
   play(playback: Playback, sound: Sound, onEnd?: () => void): void;
   speak(playback: Playback, text: string, onEnd?: () => void): void;
   stop(): void;
-  /** Reports about once a second while a sound plays, also when timers are suspended. */
+  /** Reports about once a second while a sound plays, also while timers are late. */
   subscribeToProgress(listener: () => void): () => void;
 }
 

@@ -73,13 +73,11 @@ describe('starting', () => {
     expect(services.drive.getState().backgroundStatus).toBe('off');
   });
 
-  test('starting and stopping both clear the mute', async () => {
+  test('the mute is cleared', async () => {
     const { driving, drive } = (await startDrive()).services;
-    for (const switchMode of [driving.startBackgroundMode, driving.stopBackgroundMode]) {
-      driving.setMuted(true);
-      await switchMode();
-      expect(drive.getState().isMuted).toBe(false);
-    }
+    driving.setMuted(true);
+    await driving.startBackgroundMode();
+    expect(drive.getState().isMuted).toBe(false);
   });
 });
 
@@ -109,6 +107,13 @@ describe('the persistent notification', () => {
 });
 
 describe('stopping', () => {
+  test('clears the mute', async () => {
+    const { driving, drive } = (await startBackgroundDrive()).services;
+    driving.setMuted(true);
+    await driving.stopBackgroundMode();
+    expect(drive.getState().isMuted).toBe(false);
+  });
+
   test('by the user is not announced', async () => {
     const { getPlayedSoundIds, services, standIns } = await startBackgroundDrive();
     await services.driving.stopBackgroundMode();

@@ -19,7 +19,7 @@ test('the returned function stops the preview', async () => {
   expect(standIns.soundPlayer.getCurrentRequest()).toBeUndefined();
 });
 
-test('stopping a preview spares the real alert that replaced it', async () => {
+test('stopping a preview does not stop the real alert that replaced it', async () => {
   const { addCamera, car, category, services, standIns } = await startDrive({ soundId: 'bell' });
   addCamera(300);
   const stopPreview = services.driving.previewAlert({ ...category, soundId: 'sonar' });

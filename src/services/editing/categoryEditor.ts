@@ -35,6 +35,7 @@ export function createCategoryEditor(
     };
   }
 
+  /** Not through `editPoint`: the move is no edit, and Uncategorised takes over the list. */
   function* uncategorisePoints(categoryId: string): Job<RecordChanges<Point>> {
     const fields = { categoryId: UNCATEGORISED.id, updatedAt: clock.now() };
     const allPoints = library.getPoints();

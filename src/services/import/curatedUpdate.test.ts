@@ -2,6 +2,7 @@ import { addCategory } from '../../../dev/sampleData/addPoints';
 import {
   createListText,
   exportText,
+  getPointByName,
   getPreview,
   importText,
   openText,
@@ -24,12 +25,6 @@ beforeEach(async () => {
 
 function getPoints(): readonly Point[] {
   return context.services.library.getPoints();
-}
-
-function getPoint(name: string): Point {
-  const point = getPoints().find((candidate) => candidate.name === name);
-  if (!point) throw new Error(`Expected a point: name=${name}`);
-  return point;
 }
 
 function getCategoryNames(): string[] {
@@ -92,17 +87,20 @@ describe('points that were moved to other categories', () => {
 test('a point that was moved in from another list survives the update', async () => {
   const { library, pointEditor } = context.services;
   await importText(context, 'other.txt', '9|50|Other');
-  const listCategory = library.getCategory(getPoint('Camera 1').categoryId);
-  await pointEditor.setCategory([getPoint('Other')], listCategory);
+  const listCategory = library.getCategory(getPointByName(context, 'Camera 1').categoryId);
+  await pointEditor.setCategory([getPointByName(context, 'Other')], listCategory);
 
   await importText(context, 'february.txt', NEXT_LIST);
 
-  expect(getPoint('Other').categoryId).toBe(listCategory.id);
+  expect(getPointByName(context, 'Other').categoryId).toBe(listCategory.id);
 });
 
 test.each(['replace', 'append'] as const)('%s keeps a corrected point as it is', async (mode) => {
-  context.services.pointEditor.update(getPoint('Camera 5'), { lat: 45.001, name: 'Bridge' });
-  const correctedPoint = getPoint('Bridge');
+  context.services.pointEditor.update(getPointByName(context, 'Camera 5'), {
+    lat: 45.001,
+    name: 'Bridge',
+  });
+  const correctedPoint = getPointByName(context, 'Bridge');
 
   await importText(context, 'february.txt', NEXT_LIST, { mode });
 
@@ -110,7 +108,10 @@ test.each(['replace', 'append'] as const)('%s keeps a corrected point as it is',
 });
 
 test('a corrected point takes the new values of the fields that were not edited', async () => {
-  context.services.pointEditor.move(getPoint('Camera 5'), { lat: 45.001, lon: 0.05 });
+  context.services.pointEditor.move(getPointByName(context, 'Camera 5'), {
+    lat: 45.001,
+    lon: 0.05,
+  });
 
   await importText(context, 'february.txt', NEXT_LIST.replace('Camera 5', 'Tunnel @80'));
 
@@ -120,11 +121,11 @@ test('a corrected point takes the new values of the fields that were not edited'
 });
 
 test('an edited limit outlasts a change to the same point in the list', async () => {
-  context.services.pointEditor.update(getPoint('Camera 5'), { speedLimitKmh: 70 });
+  context.services.pointEditor.update(getPointByName(context, 'Camera 5'), { speedLimitKmh: 70 });
 
   await importText(context, 'february.txt', NEXT_LIST.replace('Camera 5', 'Tunnel'));
 
-  expect(getPoint('Tunnel').speedLimitKmh).toBe(70);
+  expect(getPointByName(context, 'Tunnel').speedLimitKmh).toBe(70);
 });
 
 test('a direction that duplicate removal dropped does not return with the update', async () => {
@@ -139,7 +140,7 @@ test('a direction that duplicate removal dropped does not return with the update
   ]);
 });
 
-test('a list that the tier limit cut short keeps its area when there is no fix', async () => {
+test('a list that the tier limit truncated keeps its area when there is no fix', async () => {
   context = await startServices();
   const region = { name: 'East', s: 44, w: 9.5, n: 46, e: 11 };
   await importText(context, 'january.txt', createListText(1000), { region });

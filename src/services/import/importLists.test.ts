@@ -1,5 +1,11 @@
 import { addCategory, addPoints } from '../../../dev/sampleData/addPoints';
-import { createListText, getPreview, importText, openText } from '../../../test/helpers/importText';
+import {
+  createListText,
+  getPointByName,
+  getPreview,
+  importText,
+  openText,
+} from '../../../test/helpers/importText';
 import { readContent } from '../../../test/helpers/restartServices';
 import {
   flushPromises,
@@ -19,17 +25,11 @@ function getPoints(): readonly Point[] {
   return context.services.library.getPoints();
 }
 
-function getPoint(name: string): Point {
-  const point = getPoints().find((candidate) => candidate.name === name);
-  if (!point) throw new Error(`Expected a point: name=${name}`);
-  return point;
-}
-
 describe('a first import', () => {
   test('goes to a new category that is named after the file', async () => {
     await importText(context, 'red-lights.txt', createListText(3));
 
-    const { categoryId } = getPoint('Camera 2');
+    const { categoryId } = getPointByName(context, 'Camera 2');
     expect(context.services.library.getCategory(categoryId).name).toBe('Red Lights');
   });
 
@@ -55,7 +55,7 @@ describe('a first import', () => {
 describe('a list imported again under a new name', () => {
   test('doubles nothing and keeps the points that were marked by hand', async () => {
     await importText(context, 'january.txt', createListText(10));
-    const { categoryId } = getPoint('Camera 0');
+    const { categoryId } = getPointByName(context, 'Camera 0');
     addPoints(context.services, [{ name: 'Marked', source: 'manual', categoryId }]);
     const contentBefore = readContent(context);
 
@@ -65,7 +65,7 @@ describe('a list imported again under a new name', () => {
     expect(readContent(context)).toEqual(contentBefore);
   });
 
-  test('doubles nothing when the tier limit cut the first import short', async () => {
+  test('doubles nothing when the tier limit truncated the first import', async () => {
     await importText(context, 'europe.txt', createListText(3000));
     context.services.pointEditor.delete(getPoints().slice(0, 5));
 
@@ -96,8 +96,11 @@ describe('a list imported again under a new name', () => {
 
   test('keeps the id, note and switch of a point whose details change', async () => {
     await importText(context, 'january.txt', '4|52|A13 @100');
-    context.services.pointEditor.update(getPoint('A13 @100'), { note: 'Mine', enabled: false });
-    const { id } = getPoint('A13 @100');
+    context.services.pointEditor.update(getPointByName(context, 'A13 @100'), {
+      note: 'Mine',
+      enabled: false,
+    });
+    const { id } = getPointByName(context, 'A13 @100');
 
     await importText(context, 'february.txt', '4|52|A13 @80');
 

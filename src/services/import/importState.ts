@@ -64,7 +64,7 @@ export interface ImportState {
   readonly choices: ImportChoices;
   /** 0 to 1, while reading or importing. */
   readonly progress: number;
-  /** Stays on show while it is being rebuilt. */
+  /** Stays visible while it is being rebuilt. */
   readonly preview?: ImportPreview;
   readonly summary?: ImportSummary;
   readonly failure?: ReadFailure;

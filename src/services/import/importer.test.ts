@@ -91,11 +91,13 @@ describe('reading', () => {
 
   test('a slow file does not replace the one that was opened after it', async () => {
     const slowFile = createInputFile('slow.txt', createListText(9));
-    const slowPick = pickInputFile({ readBytes: () => flushPromises().then(slowFile.readBytes) });
-    await Promise.resolve().then().then();
-
-    context.standIns.files.openWithApp('fast.txt', createListText(2));
-    await slowPick;
+    await pickInputFile({
+      async readBytes() {
+        context.standIns.files.openWithApp('fast.txt', createListText(2));
+        await flushPromises();
+        return slowFile.readBytes();
+      },
+    });
     await flushPromises();
 
     expect(getPreview(context).plan.counts.added).toBe(2);

@@ -115,7 +115,7 @@ export function createImporter(core: CoreServices): Importer {
     refreshOutdatedPreview();
   }
 
-  /** A file that the tier limit cut short is kept, so that an upgrade can offer the rest of it. */
+  /** A file that the tier limit truncated is kept, so that an upgrade can offer the rest of it. */
   function showSummary(summary: ImportSummary, mode: ImportMode): void {
     if (summary.counts.overLimit === 0) buildPreview = undefined;
     const choices = { ...getState().choices, categoryName: summary.categoryName, mode };

@@ -119,7 +119,7 @@ test('a restart with an empty library clears the restriction with a notice', () 
   expect(core.snackbar.getState().message?.text).toContain(CLEARED_NOTICE);
 });
 
-test('a restriction is judged only after the library has loaded', () => {
+test('a restriction is validated only after the library has loaded', () => {
   const points = core.library.getPoints();
   core.library.reset('loading');
   restoreRestriction('north');
@@ -128,7 +128,7 @@ test('a restriction is judged only after the library has loaded', () => {
   expect(getAlertingNames()).toEqual(['North']);
 });
 
-test('a stored query with a fault lets every point alert', () => {
+test('an invalid stored query lets every point alert', () => {
   restoreRestriction('lat >');
   expect(getAlertingNames()).toEqual(['North', 'South']);
 });

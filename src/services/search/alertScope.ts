@@ -23,7 +23,7 @@ export function createAlertScope(core: CoreServices): AlertScope {
   const jobRunner = createLatestJobRunner(adapters.clock);
   /** Undefined without a restriction and while it is being computed: every point then alerts. */
   let matcher: PointMatcher | undefined;
-  /** Spares the search for a match after most changes. */
+  /** Avoids the search for a match after most changes. */
   let lastMatch: Point | undefined;
 
   function getActiveQuery(): string | undefined {

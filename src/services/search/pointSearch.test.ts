@@ -69,7 +69,7 @@ describe('while the result is retained', () => {
     expect(await getResultNames()).toEqual(['North', 'Added']);
   });
 
-  test('a faulty query keeps the result', async () => {
+  test('an invalid query keeps the result', async () => {
     search.setQuery('lat > 45');
     search.setQuery('lat > 45 and');
     expect(search.getState().error?.position).toBe(13);

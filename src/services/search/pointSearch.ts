@@ -39,7 +39,7 @@ export interface SearchState {
 export interface PointSearch extends ReadonlyStore<SearchState> {
   /** Keeps `result` current with the library until the returned function is called. */
   retainResult(): () => void;
-  /** A query with a fault sets `error` and keeps `result`. */
+  /** An invalid query sets `error` and keeps `result`. */
   setQuery(query: string): void;
   /** Moves an outdated `origin` to the current fix. */
   updateOrigin(): void;
@@ -150,7 +150,7 @@ function isNameSearch(query: string): boolean {
   return Boolean(getNameSearchText(query));
 }
 
-/** True when the faulty query begins with `prefix` and its fault lies after that. */
+/** True when the invalid query begins with `prefix` and its error lies after that. */
 function isValidStart(prefix: string, { query, span }: QueryError): boolean {
   return query.startsWith(prefix) && span.start >= prefix.trimEnd().length;
 }

@@ -124,20 +124,20 @@ describe('a failed write', () => {
   });
 });
 
-describe('a damaged library', () => {
+describe('a corrupt library', () => {
   function findQuarantinedFiles({ standIns: { databases } }: TestContext): Uint8Array[] {
     const fileNames = databases.getFileNames().filter((name) => name.startsWith('damaged-'));
     return fileNames.map(databases.readFile);
   }
 
   test('is kept byte for byte under another name, and reported', async () => {
-    let damagedBytes: Uint8Array | undefined;
+    let corruptBytes: Uint8Array | undefined;
     const context = await restartServices(await startWithPoints(3), ({ databases }) => {
       databases.damage('library.db');
-      damagedBytes = databases.readFile('library.db');
+      corruptBytes = databases.readFile('library.db');
     });
 
-    expect(findQuarantinedFiles(context)).toEqual([damagedBytes]);
+    expect(findQuarantinedFiles(context)).toEqual([corruptBytes]);
     expect(context.services.storage.getState().recoveredPointCount).toBe(0);
   });
 
@@ -150,7 +150,7 @@ describe('a damaged library', () => {
     expect(services.settings.getState().tier).toBe('full');
   });
 
-  test('yields the points on both sides of the damage, and saves them again', async () => {
+  test('yields the points on both sides of the corruption, and saves them again', async () => {
     const original = await startWithPoints(BATCH_SIZE * 5);
     const recovered = await restartServices(original, ({ databases }) => {
       databases.damage('library.db', Math.round(databases.readFile('library.db').length / 2));
@@ -175,7 +175,7 @@ describe('a damaged library', () => {
     expect(findQuarantinedFiles(context)).toHaveLength(1);
   });
 
-  test('loses nothing when a write finds the damage', async () => {
+  test('loses nothing when a write finds the corruption', async () => {
     const context = await startWithPoints(3);
     context.standIns.databases.damage('library.db');
 

@@ -11,7 +11,7 @@ import { loadLibrary } from './loadLibrary';
 import { planMerge } from './planMerge';
 import { createRetryingTask, type RetryingTask } from './retryingTask';
 import { LIBRARY_SCHEMA } from './schema';
-import { isDamageError, NewerSchemaError } from './storageErrors';
+import { isCorruptionError, NewerSchemaError } from './storageErrors';
 import type { StorageStatus } from './storageStatus';
 
 export interface LibraryStorage extends RetryingTask {
@@ -25,14 +25,14 @@ export function createLibraryStorage(
   status: StorageStatus,
 ): LibraryStorage {
   const file = createDatabaseFile(LIBRARY_SCHEMA, adapters);
-  const task = createRetryingTask(synchronize, adapters);
+  const task = createRetryingTask(synchronizeLibrary, adapters);
   let writeQueue: LibraryChanges[] = [];
   /** True while the library in memory is the stored library plus `writeQueue`. */
   let isAttached = false;
 
   const isFullTier = (): boolean => settings.getState().tier === 'full';
 
-  async function synchronize(): Promise<boolean> {
+  async function synchronizeLibrary(): Promise<boolean> {
     try {
       // Changes from before a refund are written before the database is read again.
       await flushWriteQueue();
@@ -44,6 +44,7 @@ export function createLibraryStorage(
       const isNewerVersion = error instanceof NewerSchemaError;
       if (writeQueue.length > 0) status.setLibraryProblem('writeFailed');
       else status.setLibraryProblem(isNewerVersion ? 'newerVersion' : 'readFailed');
+      // A retry cannot open a newer schema, so that attempt counts as final.
       return isNewerVersion;
     } finally {
       if (library.getState().status === 'loading') library.setStatus('ready');
@@ -58,7 +59,7 @@ export function createLibraryStorage(
     try {
       await writeQueuedChanges();
     } catch (error) {
-      if (!isDamageError(error)) throw error;
+      if (!isCorruptionError(error)) throw error;
       await file.quarantine();
       if (isAttached) writeQueue = [createInsertion(getLibraryContent(library))];
       status.reportDamage(library.getState().pointCount);
@@ -80,7 +81,7 @@ export function createLibraryStorage(
     const unsavedContent = getLibraryContent(library);
     library.reset('loading');
     try {
-      if ((await loadLibrary(file, library)) === 'damaged') {
+      if ((await loadLibrary(file, library)) === 'corrupt') {
         await file.quarantine();
         writeQueue.push(createInsertion(getLibraryContent(library)));
         status.reportDamage(library.getState().pointCount);

@@ -5,7 +5,7 @@ import type { LibraryChanges } from './libraryChanges';
 import { decodePoint, encodePoint, type PointRecord } from './pointRecord';
 import { InvalidRecordError } from './storageErrors';
 
-/** Rows per statement. The screen gets a turn while each statement runs on the native thread. */
+/** Rows per statement. The JavaScript thread is free while each statement runs natively. */
 export const BATCH_SIZE = 1000;
 
 export type ScanDirection = 'ascending' | 'descending';

@@ -6,16 +6,16 @@ import {
   readPointPage,
   type ScanDirection,
 } from './libraryTables';
-import { isDamageError } from './storageErrors';
+import { isCorruptionError } from './storageErrors';
 
 /**
- * Adds the stored records to `library`, one page at a time and without a timer. From a damaged file
+ * Adds the stored records to `library`, one page at a time and without a timer. From a corrupt file
  * it adds what it can read. It rejects on any other failure.
  */
 export async function loadLibrary(
   file: Pick<DatabaseFile, 'read'>,
   library: LibraryStore,
-): Promise<'intact' | 'damaged'> {
+): Promise<'intact' | 'corrupt'> {
   const unreadRange = { lowerBound: -1, upperBound: Number.MAX_SAFE_INTEGER };
 
   // All points of a category share its id string, and one whose category is lost is uncategorised.
@@ -35,19 +35,19 @@ export async function loadLibrary(
     }
   }
 
-  const areCategoriesDamaged = await detectDamage(loadCategories());
-  const arePointsDamaged = await detectDamage(loadPoints('ascending'));
-  // The rows beyond the damage are reached from the other end.
-  if (arePointsDamaged) await detectDamage(loadPoints('descending'));
-  return areCategoriesDamaged || arePointsDamaged ? 'damaged' : 'intact';
+  const areCategoriesCorrupt = await detectCorruption(loadCategories());
+  const arePointsCorrupt = await detectCorruption(loadPoints('ascending'));
+  // The rows beyond the corruption are reached from the other end.
+  if (arePointsCorrupt) await detectCorruption(loadPoints('descending'));
+  return areCategoriesCorrupt || arePointsCorrupt ? 'corrupt' : 'intact';
 }
 
-async function detectDamage(operation: Promise<void>): Promise<boolean> {
+async function detectCorruption(operation: Promise<void>): Promise<boolean> {
   try {
     await operation;
     return false;
   } catch (error) {
-    if (isDamageError(error)) return true;
+    if (isCorruptionError(error)) return true;
     throw error;
   }
 }

@@ -1,4 +1,5 @@
 import { createSequentialIds } from '../../../dev/standIns/sequentialIds';
+import { createTestPoint } from '../../../test/helpers/createTestPoint';
 import { UNCATEGORISED, type Category } from '../../domain/model/category';
 import type { Point } from '../../domain/model/point';
 import { createLibraryStore } from '../../store/library/libraryStore';
@@ -6,18 +7,7 @@ import type { LibraryContent } from './libraryChanges';
 import { planMerge } from './planMerge';
 
 const STORED_CATEGORY: Category = { ...UNCATEGORISED, id: 'c1', name: 'Cameras', radiusM: 900 };
-const STORED_POINT: Point = {
-  id: 'p1',
-  sequence: 7,
-  lat: 52,
-  lon: 4,
-  name: 'Stored',
-  categoryId: 'c1',
-  enabled: true,
-  source: 'txt',
-  createdAt: 1,
-  updatedAt: 1,
-};
+const STORED_POINT = createTestPoint({ id: 'p1', categoryId: 'c1' }, 7);
 
 function mergeWithStored(points: Point[], categories = [STORED_CATEGORY]): LibraryContent {
   const library = createLibraryStore(() => Infinity);

@@ -7,10 +7,10 @@ import type { Category } from '../../domain/model/category';
 import type { Point } from '../../domain/model/point';
 import { BATCH_SIZE } from './libraryTables';
 
-const HOSTILE_FRAGMENTS = ['\0', '\ud83d', '\ude00', '📷', '"', '\\', '\u2028', "'); DROP TABLE"];
+const SPECIAL_FRAGMENTS = ['\0', '\ud83d', '\ude00', '📷', '"', '\\', '\u2028', "'); DROP TABLE"];
 
 const textArbitrary = fc.string({
-  unit: fc.oneof(fc.constantFrom(...HOSTILE_FRAGMENTS), fc.string({ unit: 'binary' })),
+  unit: fc.oneof(fc.constantFrom(...SPECIAL_FRAGMENTS), fc.string({ unit: 'binary' })),
   maxLength: 6,
 });
 

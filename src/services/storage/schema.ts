@@ -7,7 +7,7 @@ export interface DatabaseSchema {
   readonly migrations: readonly string[];
 }
 
-/** A file of its own, so that a damaged or newer library cannot lose the tier. */
+/** A file of its own, so that a corrupt or newer library cannot lose the tier. */
 export const SETTINGS_SCHEMA: DatabaseSchema = {
   fileName: 'settings.db',
   migrations: ['CREATE TABLE settings (name TEXT PRIMARY KEY, value TEXT NOT NULL) STRICT'],

@@ -88,7 +88,7 @@ test('a failed write is reported until its retry succeeds', async () => {
   expect(services.storage.getState().hasSettingsProblem).toBe(false);
 });
 
-test('a damaged file is reported', async () => {
+test('a corrupt file is reported', async () => {
   const { services } = await restartServices(await startServices(), ({ databases }) => {
     databases.damage('settings.db');
   });
@@ -96,7 +96,7 @@ test('a damaged file is reported', async () => {
   expect(services.snackbar.getState().message?.text).toMatch(/settings were damaged/);
 });
 
-test('a damaged file is kept aside, and later settings are saved again', async () => {
+test('a corrupt file is quarantined, and later settings are saved again', async () => {
   const context = await restartServices(await startServices(), ({ databases }) => {
     databases.damage('settings.db');
   });

@@ -2,7 +2,7 @@ import type { CoreServices } from '../coreServices';
 import { createDatabaseFile } from './databaseFile';
 import { createRetryingTask, type RetryingTask } from './retryingTask';
 import { SETTINGS_SCHEMA } from './schema';
-import { isDamageError } from './storageErrors';
+import { isCorruptionError } from './storageErrors';
 import type { StorageStatus } from './storageStatus';
 import {
   decodeSettings,
@@ -20,7 +20,7 @@ export function createSettingsStorage(
   status: StorageStatus,
 ): RetryingTask {
   const file = createDatabaseFile(SETTINGS_SCHEMA, adapters);
-  const task = createRetryingTask(synchronize, adapters);
+  const task = createRetryingTask(synchronizeSettings, adapters);
   const defaultSettings = settings.getInitialState();
   let savedSettings = defaultSettings;
   let isRestored = false;
@@ -52,8 +52,8 @@ export function createSettingsStorage(
     await saveChangedSettings();
   }
 
-  async function replaceDamagedFile(error: unknown): Promise<void> {
-    if (!isDamageError(error)) throw error;
+  async function replaceCorruptFile(error: unknown): Promise<void> {
+    if (!isCorruptionError(error)) throw error;
     await file.quarantine();
     // Once they are restored, the settings are in memory and nothing is lost.
     if (!isRestored) status.reportSettingsReset();
@@ -61,9 +61,9 @@ export function createSettingsStorage(
     await restoreAndSave();
   }
 
-  async function synchronize(): Promise<boolean> {
+  async function synchronizeSettings(): Promise<boolean> {
     try {
-      await restoreAndSave().catch(replaceDamagedFile);
+      await restoreAndSave().catch(replaceCorruptFile);
       status.setSettingsProblem(false);
       return true;
     } catch {

@@ -9,10 +9,10 @@ export class InvalidRecordError extends Error {
 }
 
 /** SQLITE_CORRUPT and SQLITE_NOTADB, by message or by result code, and a lost table. */
-const DAMAGE_MESSAGE_PATTERN =
+const CORRUPTION_MESSAGE_PATTERN =
   /disk image is malformed|malformed database schema|not a database|no such table|Error code (11|26)\b/;
 
-/** True when the file's content is invalid. Any other failure, such as a full disk, may pass. */
-export function isDamageError(error: unknown): boolean {
-  return error instanceof InvalidRecordError || DAMAGE_MESSAGE_PATTERN.test(String(error));
+/** True when the file's content is invalid. Any other failure, such as a full disk, may be transient. */
+export function isCorruptionError(error: unknown): boolean {
+  return error instanceof InvalidRecordError || CORRUPTION_MESSAGE_PATTERN.test(String(error));
 }

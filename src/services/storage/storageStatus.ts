@@ -8,7 +8,7 @@ export interface StorageState {
   /** While it is set, the library in memory has changes that a restart would lose. */
   readonly libraryProblem?: LibraryProblem;
   readonly hasSettingsProblem: boolean;
-  /** Set after a damaged library was replaced: the number of points that it still yielded. */
+  /** Set after a corrupt library was replaced: the number of points that it still yielded. */
   readonly recoveredPointCount?: number;
 }
 

@@ -3,7 +3,7 @@ import type { PlatformAdapters } from '../../platform/PlatformAdapters';
 import { ignoreError } from '../ignoreError';
 import { runWithTimeout } from './runWithTimeout';
 
-/** The map must rest this long before its attribution is requested. */
+/** The viewport must be unchanged this long before its attribution is requested. */
 const DEBOUNCE_MS = 500;
 
 export interface AttributionLoader {

@@ -12,7 +12,7 @@ export async function runWithTimeout<TResult>(
   if (parentSignal?.aborted) throw new Error('Request was cancelled before it started');
   const controller = new AbortController();
   const abortRequest = (): void => controller.abort();
-  const abortion = new Promise<never>((_resolve, reject) => {
+  const rejectionOnAbort = new Promise<never>((_resolve, reject) => {
     controller.signal.addEventListener('abort', () => {
       reject(new Error(`Request was cancelled or timed out: timeoutMs=${REQUEST_TIMEOUT_MS}`));
     });
@@ -20,7 +20,7 @@ export async function runWithTimeout<TResult>(
   const cancelTimer = clock.startTimer(abortRequest, REQUEST_TIMEOUT_MS);
   parentSignal?.addEventListener('abort', abortRequest);
   try {
-    return await Promise.race([request(controller.signal), abortion]);
+    return await Promise.race([request(controller.signal), rejectionOnAbort]);
   } finally {
     cancelTimer();
     parentSignal?.removeEventListener('abort', abortRequest);

@@ -14,7 +14,7 @@ import {
 import type { TileService, TileState, VisibleTile } from './tileService';
 
 const ONE_TILE = { lat: 52, lon: 4, zoom: 14, width: 1, height: 1 };
-const ELSEWHERE = { ...ONE_TILE, lat: 10 };
+const OTHER_VIEWPORT = { ...ONE_TILE, lat: 10 };
 
 let standIns: TestStandIns;
 let server: TileServer;
@@ -40,14 +40,14 @@ function waitForState(predicate: (state: TileState) => boolean): Promise<void> {
 }
 
 async function loadTile(): Promise<VisibleTile | undefined> {
-  tiles.showViewport(ELSEWHERE, []);
+  tiles.showViewport(OTHER_VIEWPORT, []);
   tiles.showViewport(ONE_TILE, [14]);
   await waitForState((state) => state.tiles.every(({ status }) => status !== 'loading'));
   return tiles.getState().tiles[0];
 }
 
 const FAILURES: [string, Responder][] = [
-  ['no answer in 5 s', () => standIns.clock.advance(5000)],
+  ['no response in 5 s', () => standIns.clock.advance(5000)],
   ['a refused key', createErrorResponder(403, 'forbidden')],
   ['an exhausted quota', createErrorResponder(429, 'quotaExceeded')],
   ['a server error', (response) => response.writeHead(500).end()],
@@ -55,7 +55,7 @@ const FAILURES: [string, Responder][] = [
     'a body that is no image',
     (response) => response.writeHead(200, { 'Content-Type': 'image/png' }).end('<h1>Log in</h1>'),
   ],
-  ['a connection lost before the answer', (response) => response.destroy()],
+  ['a connection lost before the response', (response) => response.destroy()],
   [
     'a connection lost within the image',
     (response) => {
@@ -66,21 +66,21 @@ const FAILURES: [string, Responder][] = [
 ];
 
 describe.each(FAILURES)('after %s', (_name, responder) => {
-  it('serves the expired cached tile', async () => {
+  test('serves the expired cached tile', async () => {
     await loadTile();
     standIns.clock.advance(TILE_MAX_AGE_MS);
     server.responders.tile = responder;
     expect(await loadTile()).toMatchObject({ status: 'failed', image: { bytes: TILE_BYTES } });
   });
 
-  it('has no image and caches nothing when the cache is empty', async () => {
+  test('has no image and caches nothing when the cache is empty', async () => {
     server.responders.tile = responder;
     expect((await loadTile())?.image).toBeUndefined();
     expect(await tiles.getCacheSizeBytes()).toBe(0);
   });
 });
 
-it('accepts a tile that takes just under 5 s', async () => {
+test('accepts a tile that takes just under 5 s', async () => {
   server.responders.tile = (response) => {
     standIns.clock.advance(4999);
     response.end(TILE_BYTES);
@@ -88,7 +88,7 @@ it('accepts a tile that takes just under 5 s', async () => {
   expect(await loadTile()).toMatchObject({ status: 'current' });
 });
 
-it('revalidates an expired tile, and then serves it without a request', async () => {
+test('revalidates an expired tile, and then serves it without a request', async () => {
   await loadTile();
   standIns.clock.advance(TILE_MAX_AGE_MS);
   await loadTile();
@@ -97,18 +97,18 @@ it('revalidates an expired tile, and then serves it without a request', async ()
   expect(tileRequests.map(({ headers }) => headers['if-none-match'])).toEqual([undefined, '"v1"']);
 });
 
-it('closes the connection of a tile that leaves the view', async () => {
+test('closes the connection of a tile that leaves the view', async () => {
   const isClosed = new Promise<boolean>((resolve) => {
     server.responders.tile = (response) => {
       response.on('close', () => resolve(!response.writableEnded));
-      tiles.showViewport(ELSEWHERE, []);
+      tiles.showViewport(OTHER_VIEWPORT, []);
     };
   });
   tiles.showViewport(ONE_TILE, [14]);
   expect(await isClosed).toBe(true);
 });
 
-it('sends only session, tile and attribution requests', async () => {
+test('sends only session, tile and attribution requests', async () => {
   await loadTile();
   standIns.clock.advance(500);
   await waitForState(({ attribution }) => attribution === 'Google Maps · Map data ©2027 Google');

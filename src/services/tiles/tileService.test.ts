@@ -40,12 +40,12 @@ function listImageLevels(): (number | undefined)[] {
 }
 
 describe('requests', () => {
-  it('are for the visible tiles only', async () => {
+  test('are for the visible tiles only', async () => {
     await showViewport(DELFT);
     expect(standIns.map.tileSource.requestedTiles).toEqual(listVisibleTiles(DELFT, 14));
   });
 
-  it('are not repeated for fresh cached tiles', async () => {
+  test('are not repeated for fresh cached tiles', async () => {
     await showViewport(DELFT);
     await showViewport(LYON);
     standIns.map.tileSource.requestedTiles.length = 0;
@@ -53,13 +53,13 @@ describe('requests', () => {
     expect(standIns.map.tileSource.requestedTiles).toEqual([]);
   });
 
-  it('run a few at a time', async () => {
+  test('run a few at a time', async () => {
     standIns.map.tileSource.delayMs = 1000;
     await showViewport(DELFT);
     expect(standIns.map.tileSource.requestedTiles).toHaveLength(MAX_CONCURRENT_REQUEST_COUNT);
   });
 
-  it('are never sent for a waiting tile that has left the view', async () => {
+  test('are never sent for a waiting tile that has left the view', async () => {
     const { tileSource } = standIns.map;
     tileSource.delayMs = 1000;
     await showViewport(DELFT);
@@ -69,7 +69,7 @@ describe('requests', () => {
     expect(laterRequests).toEqual(listVisibleTiles(LYON, 14));
   });
 
-  it('stop while the service is paused', async () => {
+  test('stop while the service is paused', async () => {
     standIns.map.tileSource.isFailing = true;
     await showViewport(DELFT);
     tiles.pause();
@@ -79,7 +79,7 @@ describe('requests', () => {
     expect(standIns.map.tileSource.requestedTiles).toEqual([]);
   });
 
-  it('that a pause cancelled resume with the same viewport', async () => {
+  test('that a pause cancelled resume with the same viewport', async () => {
     tiles.showViewport(DELFT, [14]);
     tiles.pause();
     await showViewport(DELFT);
@@ -88,21 +88,21 @@ describe('requests', () => {
 });
 
 describe('offline', () => {
-  it('enlarges cached tiles of a lower zoom', async () => {
+  test('enlarges cached tiles of a lower zoom', async () => {
     await showViewport(DELFT);
     standIns.network.setOnline(false);
     await showViewport({ ...DELFT, zoom: 16 });
     expect(listImageLevels()).toEqual([14]);
   });
 
-  it('has no images for an area that was never shown', async () => {
+  test('has no images for an area that was never shown', async () => {
     await showViewport(DELFT);
     standIns.network.setOnline(false);
     await showViewport(LYON);
     expect(listImageLevels()).toEqual([undefined]);
   });
 
-  it('loads the missing tiles on reconnection', async () => {
+  test('loads the missing tiles on reconnection', async () => {
     standIns.network.setOnline(false);
     await showViewport(DELFT);
     standIns.network.setOnline(true);
@@ -111,7 +111,7 @@ describe('offline', () => {
   });
 });
 
-it('retries failed tiles on a timer', async () => {
+test('retries failed tiles on a timer', async () => {
   standIns.map.tileSource.isFailing = true;
   await showViewport(DELFT);
   standIns.map.tileSource.isFailing = false;
@@ -119,7 +119,7 @@ it('retries failed tiles on a timer', async () => {
   expect(listStatuses()).toEqual(['current']);
 });
 
-it('keeps the previous tiles as a backdrop until the new ones have loaded', async () => {
+test('keeps the previous tiles as a backdrop until the new ones have loaded', async () => {
   await showViewport(DELFT);
   tiles.showViewport({ ...DELFT, zoom: 13 }, [13]);
   expect(tiles.getState().backdropTiles.map(({ id }) => id)).toEqual(listVisibleTiles(DELFT, 14));
@@ -127,18 +127,18 @@ it('keeps the previous tiles as a backdrop until the new ones have loaded', asyn
   expect(tiles.getState().backdropTiles).toEqual([]);
 });
 
-it('shows tiles when the cache cannot be written', async () => {
+test('shows tiles when the cache cannot be written', async () => {
   standIns.databases.setDiskFull(true);
   await showViewport(DELFT);
   expect(listImageLevels()).toEqual([14]);
 });
 
-it('reports the size of the cache', async () => {
+test('reports the size of the cache', async () => {
   await showViewport(DELFT);
   expect(await tiles.getCacheSizeBytes()).toBe(10 * listVisibleTiles(DELFT, 14).length);
 });
 
-it('shows no tile offline after the cache was cleared', async () => {
+test('shows no tile offline after the cache was cleared', async () => {
   await showViewport(DELFT);
   await tiles.clearCache();
   standIns.network.setOnline(false);

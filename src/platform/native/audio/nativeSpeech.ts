@@ -13,7 +13,7 @@ interface Utterance {
 
 /**
  * The speech engine does not duck other apps, so a silent clip plays beside each utterance. The
- * end of the clip is also the utterance's timeout, which works in the Android background.
+ * end of the clip is also the utterance's timeout, which is on time on a locked Android phone.
  */
 export function createNativeSpeech(output: AudioOutput): SpeechSynthesizer {
   let currentUtterance: Utterance | undefined;

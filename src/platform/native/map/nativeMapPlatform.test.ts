@@ -20,19 +20,19 @@ jest.mock('expo-constants', () => ({
 
 afterEach(() => jest.restoreAllMocks());
 
-it('has neither a native surface nor a tile source without keys', () => {
+test('has neither a native surface nor a tile source without keys', () => {
   mockMapsConfig = undefined;
   expect(createNativeMapPlatform(clock)).toEqual({});
 });
 
-it("has a native surface only with this platform's key", () => {
+test("has a native surface only with this platform's key", () => {
   mockMapsConfig = { hasAndroidKey: true, hasIosKey: false };
   expect(createNativeMapPlatform(clock).loadNativeSurface !== undefined).toBe(
     Platform.OS === 'android',
   );
 });
 
-it("identifies the app to the Map Tiles API with this platform's headers", async () => {
+test("identifies the app to the Map Tiles API with this platform's headers", async () => {
   const fetchMock = jest.spyOn(globalThis, 'fetch').mockRejectedValue(new Error('offline'));
   mockMapsConfig = { tilesApiKey: 'test-key', androidCertSha1: 'AB:CD:EF' };
   const request = { tile: { z: 2, x: 1, y: 1 }, signal: new AbortController().signal };

@@ -2,7 +2,7 @@ import { convertFromRegion, convertToRegion } from './regions';
 
 const PHONE = { width: 390, height: 844 };
 
-it.each([
+test.each([
   { lat: 52, lon: 4.36, zoom: 14 },
   { lat: 60, lon: -100, zoom: 3.5 },
 ])('recovers the camera %j from its region', (camera) => {
@@ -14,7 +14,7 @@ it.each([
   expect({ lon, zoom }).toEqual({ lon: camera.lon, zoom: camera.zoom });
 });
 
-it("reads Android's negative longitudeDelta across the antimeridian", () => {
+test("reads Android's negative longitudeDelta across the antimeridian", () => {
   const region = convertToRegion({ lat: -17, lon: 179.9, zoom: 7, ...PHONE });
   const androidRegion = { ...region, longitudeDelta: region.longitudeDelta - 360 };
   expect(convertFromRegion(androidRegion, PHONE.width).zoom).toBe(7);

@@ -35,34 +35,34 @@ async function readBrightness(tile: VisibleTile): Promise<number | undefined> {
   return image?.readPixels()?.[(256 * 512 + 128) * 4];
 }
 
-it("writes a tile's own bytes in the light theme", async () => {
+test("writes a tile's own bytes in the light theme", async () => {
   await mirror.synchronize([PARENT_TILE], LIGHT_THEME);
   expect(Array.from(await getFile(PARENT_TILE).bytes())).toEqual(Array.from(PARENT_IMAGE.bytes));
 });
 
-it('darkens a tile in the dark theme', async () => {
+test('darkens a tile in the dark theme', async () => {
   await mirror.synchronize([PARENT_TILE], DARK_THEME);
   expect(await readBrightness(PARENT_TILE)).toBeLessThan(60);
 });
 
-it("enlarges the tile's part of an ancestor", async () => {
+test("enlarges the tile's part of an ancestor", async () => {
   const rightChild = createTile({ z: 10, x: 3, y: 2 }, PARENT_IMAGE);
   await mirror.synchronize([rightChild], LIGHT_THEME);
   expect(await readBrightness(rightChild)).toBe(0);
 });
 
-it('writes grey for a tile that failed', async () => {
+test('writes grey for a tile that failed', async () => {
   const failedTile = createTile(PARENT_ID);
   await mirror.synchronize([failedTile], LIGHT_THEME);
   expect(await readBrightness(failedTile)).toBeCloseTo(0xe5, -1);
 });
 
-it('writes nothing when the tiles are unchanged', async () => {
+test('writes nothing when the tiles are unchanged', async () => {
   await mirror.synchronize([PARENT_TILE], LIGHT_THEME);
   expect(await mirror.synchronize([PARENT_TILE], LIGHT_THEME)).toBe(false);
 });
 
-it('deletes the file of a tile that has left the view', async () => {
+test('deletes the file of a tile that has left the view', async () => {
   const otherTile = createTile({ z: 9, x: 2, y: 1 });
   await mirror.synchronize([PARENT_TILE, otherTile], LIGHT_THEME);
   await mirror.synchronize([otherTile], LIGHT_THEME);

@@ -27,7 +27,7 @@ function listEndpoints(): string[] {
 }
 
 describe('a successful request', () => {
-  it('returns the image with its validator and lifetime', async () => {
+  test('returns the image with its validator and lifetime', async () => {
     expect(await fetchTile()).toEqual({
       bytes: TILE_BYTES,
       etag: '"v1"',
@@ -35,7 +35,7 @@ describe('a successful request', () => {
     });
   });
 
-  it('creates a roadmap session for the locale', async () => {
+  test('creates a roadmap session for the locale', async () => {
     await fetchTile();
     const [request] = server.requests;
     expect(request?.method).toBe('POST');
@@ -46,7 +46,7 @@ describe('a successful request', () => {
     });
   });
 
-  it('names the tile, the session, the key and the app', async () => {
+  test('names the tile, the session, the key and the app', async () => {
     await fetchTile();
     expect(server.requests[1]).toMatchObject({
       url: { pathname: '/v1/2dtiles/14/8390/5410', search: '?session=token-1&key=test-key' },
@@ -54,11 +54,11 @@ describe('a successful request', () => {
     });
   });
 
-  it('returns no bytes for a copy that is still current', async () => {
+  test('returns no bytes for a copy that is still current', async () => {
     expect(await fetchTile('"v1"')).toMatchObject({ bytes: undefined, maxAgeMs: TILE_MAX_AGE_MS });
   });
 
-  it('returns the attribution of a viewport', async () => {
+  test('returns the attribution of a viewport', async () => {
     const bounds = { s: 51, w: 4, n: 52, e: 5 };
     const attribution = await server.source.fetchAttribution(
       bounds,
@@ -71,52 +71,52 @@ describe('a successful request', () => {
 });
 
 describe('the session', () => {
-  it('is shared by concurrent requests', async () => {
+  test('is shared by concurrent requests', async () => {
     await Promise.all([fetchTile(), fetchTile(), fetchTile()]);
     expect(listEndpoints()).toEqual(['session', 'tile', 'tile', 'tile']);
   });
 
-  it('survives the cancellation of the request that started it', async () => {
+  test('survives the cancellation of the request that started it', async () => {
     const controller = new AbortController();
     const results = Promise.allSettled([fetchTile(undefined, controller.signal), fetchTile()]);
     controller.abort();
     expect((await results).map(({ status }) => status)).toEqual(['rejected', 'fulfilled']);
   });
 
-  it('is renewed before its expiry', async () => {
+  test('is renewed before its expiry', async () => {
     await fetchTile();
     clock.advance(SESSION_DURATION_MS - 1000);
     await fetchTile();
     expect(listEndpoints()).toEqual(['session', 'tile', 'session', 'tile']);
   });
 
-  it('is renewed when the server reports it expired', async () => {
+  test('is renewed when the server reports it expired', async () => {
     await fetchTile();
     server.expireSessions();
     expect((await fetchTile()).bytes).toEqual(TILE_BYTES);
   });
 
-  it('is renewed only once for one request', async () => {
+  test('is renewed only once for one request', async () => {
     server.responders.tile = createErrorResponder(403, 'expired');
     await expect(fetchTile()).rejects.toMatchObject({ kind: 'expired' });
     expect(listEndpoints()).toEqual(['session', 'tile', 'session', 'tile']);
   });
 
-  it('is requested again after a request for it has timed out', async () => {
+  test('is requested again after a request for it has timed out', async () => {
     server.responders.session = () => clock.advance(5000);
     await expect(fetchTile()).rejects.toThrow('timed out');
     server.responders.session = undefined;
     expect((await fetchTile()).bytes).toEqual(TILE_BYTES);
   });
 
-  it('is rejected when the answer has no token', async () => {
+  test('is rejected when the response has no token', async () => {
     server.responders.session = (response) => response.end('{}');
     await expect(fetchTile()).rejects.toMatchObject({ kind: 'failed' });
   });
 });
 
 describe('backoff', () => {
-  it('sends nothing for a minute after the key was refused', async () => {
+  test('sends nothing for a minute after the key was refused', async () => {
     server.responders.session = createErrorResponder(403, 'forbidden');
     await expect(fetchTile()).rejects.toMatchObject({ kind: 'refused' });
     clock.advance(59_999);
@@ -124,7 +124,7 @@ describe('backoff', () => {
     expect(server.requests).toHaveLength(1);
   });
 
-  it.each(['quotaExceeded', 'rateLimitExceeded'])(
+  test.each(['quotaExceeded', 'rateLimitExceeded'])(
     'doubles the pause after each %s',
     async (reason) => {
       server.responders.tile = createErrorResponder(403, reason);
@@ -139,7 +139,7 @@ describe('backoff', () => {
     },
   );
 
-  it('starts at the shortest pause again after a success', async () => {
+  test('starts at the shortest pause again after a success', async () => {
     for (let round = 0; round < 2; round++) {
       server.responders.tile = (response) => response.writeHead(429).end('Too many requests');
       await expect(fetchTile()).rejects.toMatchObject({ kind: 'throttled' });
