@@ -1,4 +1,5 @@
 import { parseArgs } from 'node:util';
+import { MAX_LATITUDE_DEG, MAX_LONGITUDE_DEG } from '../../../src/domain/formats/coordinateRanges';
 import {
   findFormatByExtension,
   FORMAT_CHOICES,
@@ -91,7 +92,8 @@ function parseColumns(text: string): ColumnMapping {
 function parsePosition(text: string): Coordinates {
   const values = text.split(',').map(parseDecimal);
   const [lat = NaN, lon = NaN] = values;
-  if (values.length === 2 && Math.abs(lat) <= 90 && Math.abs(lon) <= 180) return { lat, lon };
+  const isInRange = Math.abs(lat) <= MAX_LATITUDE_DEG && Math.abs(lon) <= MAX_LONGITUDE_DEG;
+  if (values.length === 2 && isInRange) return { lat, lon };
   throw new UserFacingError(`--fix must be LAT,LON in degrees, not "${text}".`);
 }
 

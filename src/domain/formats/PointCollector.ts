@@ -1,5 +1,6 @@
 import { MAX_NAME_LENGTH, type PointSource } from '../model/point';
 import { parseDecimal } from '../text/parseDecimal';
+import { MAX_LATITUDE_DEG, MAX_LONGITUDE_DEG } from './coordinateRanges';
 import { MAX_LISTED_SKIPPED_ROWS } from './limits';
 import {
   findSpeedLimitInName,
@@ -17,6 +18,9 @@ const GENERATED_NAME = 'Unnamed point';
 export interface PointEntry {
   readonly lon: string | number;
   readonly lat: string | number;
+  /** From a hemisphere column. These apply after `swapCoordinates`. */
+  readonly isSouth?: boolean;
+  readonly isWest?: boolean;
   readonly name: string;
   readonly note?: string;
   readonly extra?: string;
@@ -55,10 +59,17 @@ export class PointCollector {
 
     if (lon === undefined) this.skipRow(row, describeNonNumeric('longitude', lonValue));
     else if (lat === undefined) this.skipRow(row, describeNonNumeric('latitude', latValue));
-    else if (lat < -90 || lat > 90) this.skipRow(row, 'latitude out of range');
-    else if (lon < -180 || lon > 180) this.skipRow(row, 'longitude out of range');
-    else {
-      const point = { lat, lon, name: normalizeName(entry.name) || GENERATED_NAME, source };
+    else if (lat < -MAX_LATITUDE_DEG || lat > MAX_LATITUDE_DEG) {
+      this.skipRow(row, 'latitude out of range');
+    } else if (lon < -MAX_LONGITUDE_DEG || lon > MAX_LONGITUDE_DEG) {
+      this.skipRow(row, 'longitude out of range');
+    } else {
+      const point = {
+        lat: entry.isSouth ? -Math.abs(lat) : lat,
+        lon: entry.isWest ? -Math.abs(lon) : lon,
+        name: normalizeName(entry.name) || GENERATED_NAME,
+        source,
+      };
       this.assignOptionalFields(point, entry);
       this.batch.push(point);
       this.pointCount++;

@@ -16,7 +16,7 @@ describe('speed limits', () => {
     expect(points.map((point) => point.speedLimitKmh)).toEqual([expectedLimit]);
   });
 
-  test.each([
+  describe.each([
     ['maxspeed', '50', 50, true],
     ['Speed limit (km/h)', '50', 50, false],
     ['speed_mph', '30', 48.28, false],
@@ -25,13 +25,18 @@ describe('speed limits', () => {
     ['vitesse_poids_lourds_kmh', '80', undefined, false],
     ['SPEED', '5', undefined, false],
     ['SPEED', '999', undefined, false],
-  ])('the column "%s" with "%s" gives %s', (header, cell, expectedLimit, isUnitless) => {
-    const file = readWholeFile('list.csv', `lon,lat,${header}\n11.5,48.1,${cell}`);
+  ])('the column "%s" with "%s"', (header, cell, expectedLimit, isUnitless) => {
+    const text = `lon,lat,${header}\n11.5,48.1,${cell}`;
 
-    expect([file.points[0]?.speedLimitKmh, file.hasUnitlessLimits]).toEqual([
-      expectedLimit,
-      isUnitless,
-    ]);
+    test(`gives the limit ${String(expectedLimit)}`, () => {
+      const { points } = readWholeFile('list.csv', text);
+
+      expect(points.map((point) => point.speedLimitKmh)).toEqual([expectedLimit]);
+    });
+
+    test(`${isUnitless ? 'needs' : 'does not need'} a choice of unit`, () => {
+      expect(readWholeFile('list.csv', text).hasUnitlessLimits).toBe(isUnitless);
+    });
   });
 
   test('bare limits are km/h in a file that marks others as mph', () => {

@@ -1,7 +1,6 @@
 import { strToU8, zipSync, type Zippable } from 'fflate';
 import { encodeOv2 } from '../../../dev/sampleData/encodeBinaryFiles';
 import { getNames, readWholeFile, type WholeFile } from '../../../test/helpers/pointFiles';
-import { completeJob } from '../jobs/job';
 import { MAX_FILE_SIZE_BYTES } from './limits';
 import { readPointFile } from './readPointFile';
 
@@ -75,21 +74,24 @@ test('more than 1,000 members are refused', () => {
 });
 
 test('an archive that expands to more than 128 MB is refused in the first step', () => {
-  const half = new Uint8Array(MAX_FILE_SIZE_BYTES / 2);
-  const bytes = zipSync({ 'a.csv': half, 'b.csv': half, 'c.csv': ROW }, { level: 1 });
-  const file = { name: 'bomb.zip', bytes };
+  const halfLimitBytes = new Uint8Array(MAX_FILE_SIZE_BYTES / 2);
+  const bytes = zipSync(
+    { 'a.csv': halfLimitBytes, 'b.csv': halfLimitBytes, 'c.csv': ROW },
+    { level: 1 },
+  );
+  const file = { name: 'oversized.zip', bytes };
 
   expect(() => readPointFile(file, {}, jest.fn()).next()).toThrow(/limit of 128 MB/);
 });
 
 test('an archive that expands past the size it states is refused in the first step', () => {
-  const file = { name: 'bomb.zip', bytes: createMisstatedArchive(1000) };
+  const file = { name: 'oversized.zip', bytes: createMisstatedArchive(1000) };
 
   expect(() => readPointFile(file, {}, jest.fn()).next()).toThrow(/cannot be unpacked/);
 });
 
 test('a member that is shorter than the size it states is refused', () => {
-  const file = { name: 'short.zip', bytes: createMisstatedArchive(20_000_001) };
+  const bytes = createMisstatedArchive(20_000_001);
 
-  expect(() => completeJob(readPointFile(file, {}, jest.fn()))).toThrow(/cannot be unpacked/);
+  expect(() => readWholeFile('short.zip', bytes)).toThrow(/cannot be unpacked/);
 });

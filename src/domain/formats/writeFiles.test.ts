@@ -20,16 +20,16 @@ const multilineText = fc
   .map((parts) => parts.join(''));
 const anyText = fc.string({ unit: 'binary' });
 
-function createNumbers(min: number, max: number): fc.Arbitrary<number> {
+function createNumberArbitrary(min: number, max: number): fc.Arbitrary<number> {
   // Adding 0 turns -0 into 0, which neither format distinguishes.
   return fc.double({ min, max, noNaN: true }).map((value) => value + 0);
 }
 
-function createContents(
+function createContentArbitrary(
   name: fc.Arbitrary<string>,
   text: fc.Arbitrary<string>,
 ): fc.Arbitrary<PointContent> {
-  const directionDeg = createNumbers(0, 359.99);
+  const directionDeg = createNumberArbitrary(0, 359.99);
   const direction = fc.oneof(
     fc.constant({}),
     fc.record({ directionDeg }),
@@ -37,12 +37,12 @@ function createContents(
   );
   const fields = fc.record(
     {
-      lat: createNumbers(-90, 90),
-      lon: createNumbers(-180, 180),
+      lat: createNumberArbitrary(-90, 90),
+      lon: createNumberArbitrary(-180, 180),
       name,
       note: text,
       extra: text,
-      speedLimitKmh: createNumbers(10, 300),
+      speedLimitKmh: createNumberArbitrary(10, 300),
     },
     { requiredKeys: ['lat', 'lon', 'name'] },
   );
@@ -68,11 +68,14 @@ function formatKml(points: readonly Point[]): string {
 
 describe('KML', () => {
   test('export then import returns the content of every point', async () => {
-    const property = fc.property(fc.array(createContents(lineText, multilineText)), (contents) => {
-      const { points } = readWholeFile('export.kml', formatKml(contents.map(createPoint)));
+    const property = fc.property(
+      fc.array(createContentArbitrary(lineText, multilineText)),
+      (contents) => {
+        const { points } = readWholeFile('export.kml', formatKml(contents.map(createPoint)));
 
-      expect(points).toEqual(contents.map((content) => ({ ...content, source: 'kml' })));
-    });
+        expect(points).toEqual(contents.map((content) => ({ ...content, source: 'kml' })));
+      },
+    );
     await fc.assert(property, { numRuns: 300 });
   });
 
@@ -111,11 +114,11 @@ describe('native file', () => {
       strength: fc.constantFrom(...STRENGTHS),
       soundId: fc.constantFrom(...SOUND_IDS),
       warningTimeS: fc.constantFrom(0, 10, 40),
-      speed: createNumbers(0.5, 2),
+      speed: createNumberArbitrary(0.5, 2),
       mute: fc.boolean(),
     });
     const state = fc.record({ enabled: fc.boolean(), source: fc.constantFrom(...POINT_SOURCES) });
-    const pointFields = fc.array(fc.tuple(createContents(anyText, anyText), state));
+    const pointFields = fc.array(fc.tuple(createContentArbitrary(anyText, anyText), state));
 
     const property = fc.property(pointFields, settings, (fields, categorySettings) => {
       const categories = [{ ...CAMERAS, ...categorySettings }, UNCATEGORISED];

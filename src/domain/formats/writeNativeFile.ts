@@ -23,7 +23,7 @@ export function* writeNativeFile(
   return chunks;
 }
 
-/** The file has no `sequence`, because the position in the list states the order. */
+/** The file has no `sequence`, because the index in the list states the order. */
 function formatPoint(point: Point): string {
   const record: Record<Exclude<keyof Point, 'sequence'>, unknown> = {
     id: point.id,

@@ -6,8 +6,9 @@ const DECIMAL_NUMBER = /^\s*[+\-\u2212]?(?:\d+(?:[.,]\d*)?|[.,]\d+)(?:e[+-]?\d+)
  */
 export function parseDecimal(text: string): number | undefined {
   const value = Number(text);
-  // Only a decimal literal gives a finite non-integer, so most coordinates skip the slow pattern.
-  if (Number.isFinite(value) && !Number.isInteger(value)) return value;
+  // Only a decimal literal gives a fraction, so most coordinates skip the slow pattern.
+  const fraction = value % 1;
+  if (fraction > 0 || fraction < 0) return value;
   if (!DECIMAL_NUMBER.test(text)) return undefined;
   return Number.isNaN(value) ? Number(text.replace(',', '.').replace('\u2212', '-')) : value;
 }

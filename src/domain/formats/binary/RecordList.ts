@@ -8,6 +8,7 @@ import { parseSpeedLimitName } from '../pointFields';
 const UNITS_PER_DEGREE = 100_000;
 const LINE_FEED = 0x0a;
 const SPACE = 0x20;
+const DECODING_SHARE = 0.1;
 
 export interface BinaryRecord {
   readonly row: number;
@@ -37,8 +38,8 @@ export class RecordList {
     return this.records.length;
   }
 
-  /** True when the names are longer than the file, which only overlapping records can cause. */
-  get hasOverflowed(): boolean {
+  /** Detected when the names are longer than the file, which nothing else can cause. */
+  get hasOverlappingRecords(): boolean {
     return this.nameByteCount > this.nameBytes.length;
   }
 
@@ -58,7 +59,7 @@ export class RecordList {
   /** Returns the encoding of the names. */
   *collectPoints(collector: PointCollector, source: PointSource, encoding?: string): Job<string> {
     const nameBytes = this.nameBytes.subarray(0, this.nameByteCount);
-    const names = yield* scaleProgress(decodeText(nameBytes, encoding), 0, 0.1);
+    const names = yield* scaleProgress(decodeText(nameBytes, encoding), 0, DECODING_SHARE);
     let nameIndex = 0;
 
     const collectBatch = (batch: readonly BinaryRecord[]): void => {
@@ -73,7 +74,7 @@ export class RecordList {
       }
       collector.flushBatch();
     };
-    yield* scaleProgress(forEachBatch(this.records, collectBatch), 0.1, 1);
+    yield* scaleProgress(forEachBatch(this.records, collectBatch), DECODING_SHARE, 1);
     return names.encoding;
   }
 }

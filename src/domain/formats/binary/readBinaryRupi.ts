@@ -14,6 +14,7 @@ const COORDINATES_SIZE = 8;
 /** Bit 31 marks a point block in an index entry, and is a flag in a string length. */
 const FLAG_BIT = 0x80000000;
 const RECORDS_PER_STEP = 1000;
+const SCANNING_SHARE = 0.5;
 
 /** Reads Sygic's binary format: a tree of indexes whose leaves are blocks of record offsets. */
 export function* readBinaryRupi(
@@ -34,7 +35,7 @@ export function* readBinaryRupi(
   const statedPointCount = view.getUint32(POINT_COUNT_OFFSET, true) - 1;
   const rootOffset = CATEGORY_NAME_OFFSET + 2 + 2 * view.getUint16(CATEGORY_NAME_OFFSET, true);
   const getProgress = (): number =>
-    0.5 * Math.min(1, records.recordCount / (statedPointCount || 1));
+    SCANNING_SHARE * Math.min(1, records.recordCount / (statedPointCount || 1));
 
   const pendingTargets = [rootOffset];
   for (let target = pendingTargets.pop(); target !== undefined; target = pendingTargets.pop()) {
@@ -55,7 +56,7 @@ export function* readBinaryRupi(
     throw createDamageError(`it has ${records.recordCount} of its ${statedPointCount} points`);
   }
   const pointJob = records.collectPoints(collector, 'rupi', chosenEncoding);
-  return { encoding: yield* scaleProgress(pointJob, 0.5, 1) };
+  return { encoding: yield* scaleProgress(pointJob, SCANNING_SHARE, 1) };
 }
 
 function readIndexTargets(view: DataView, offset: number): number[] {
@@ -73,7 +74,7 @@ function readRecord(records: RecordList, offset: number): void {
   assertInFile(records.view, nameEndOffset + COORDINATES_SIZE);
   const row = records.recordCount + 1;
   records.addRecord({ row, coordinateOffset: nameEndOffset, nameOffset, nameEndOffset });
-  if (records.hasOverflowed) throw createDamageError('its records overlap');
+  if (records.hasOverlappingRecords) throw createDamageError('its records overlap');
 }
 
 function readUint32(view: DataView, offset: number): number {

@@ -5,6 +5,7 @@ import type { ReaderResult } from '../types';
 import { RecordList } from './RecordList';
 
 const CHUNK_SIZE_BYTES = 32 * 1024;
+const SCANNING_SHARE = 0.4;
 const AREA_TYPE = 1;
 const POINT_TYPES = [2, 3];
 const DELETED_TYPES = [0, 100];
@@ -45,10 +46,10 @@ export function* readOv2(
   };
 
   for (let offset = 0; offset < bytes.length; offset = readChunk(offset)) {
-    yield (0.4 * offset) / bytes.length;
+    yield (SCANNING_SHARE * offset) / bytes.length;
   }
   const pointJob = records.collectPoints(collector, 'ov2', chosenEncoding);
-  return { encoding: yield* scaleProgress(pointJob, 0.4, 1) };
+  return { encoding: yield* scaleProgress(pointJob, SCANNING_SHARE, 1) };
 }
 
 function readRecordSize(view: DataView, offset: number, type: number): number {

@@ -13,7 +13,7 @@ export function isCommentRow(row: Row): boolean {
   return COMMENT_START.test(row[0] ?? '');
 }
 
-/** True for most data rows, and for no comment or blank row. Much faster than those two tests. */
+/** A fast test that is true for most data rows, and for no comment, blank row or header. */
 export function startsWithNumber(row: Row): boolean {
   const character = row[0]?.[0] ?? '';
   return character === '-' || (character >= '0' && character <= '9');
@@ -43,4 +43,11 @@ export function hasPairInOneCell(row: Row): boolean {
 
 export function hasDecimalPair(row: Row): boolean {
   return !isCommentRow(row) && row.filter(hasDecimals).length >= 2;
+}
+
+/** iGO rows may end in a comment, as in `270 // bridge`. */
+export function splitInlineComment(cell: string): { value: string; comment: string } {
+  const index = cell.indexOf('//');
+  if (index === -1) return { value: cell, comment: '' };
+  return { value: cell.slice(0, index).trim(), comment: cell.slice(index + 2).trim() };
 }

@@ -1,4 +1,4 @@
-import { parseDecimal } from '../../text/parseDecimal';
+import { isValidPosition } from '../coordinateRanges';
 import type { ColumnMapping } from '../types';
 import { getCell, hasDecimalPair, hasPairInOneCell } from './cells';
 import type { DelimitedSample } from './detectDelimiter';
@@ -28,7 +28,7 @@ export function describeEmptyTable(
 }
 
 function isValidOnlyIfSwapped(row: Row, { lon, lat }: ColumnMapping): boolean {
-  const getMagnitude = (index: number): number =>
-    Math.abs(parseDecimal(getCell(row, index)) ?? Infinity);
-  return getMagnitude(lon) <= 90 && getMagnitude(lat) > 90 && getMagnitude(lat) <= 180;
+  const lonText = getCell(row, lon);
+  const latText = getCell(row, lat);
+  return !isValidPosition(lonText, latText) && isValidPosition(latText, lonText);
 }

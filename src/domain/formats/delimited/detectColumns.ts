@@ -1,7 +1,7 @@
 import { findFieldIndex, normalizeFieldName } from '../fieldNames';
-import { parseDirection, DIRECTION_TYPES } from '../pointFields';
+import { DIRECTION_TYPES, parseDirection } from '../pointFields';
 import type { ColumnMapping, Mutable } from '../types';
-import { getCell, hasDecimals, isNumber } from './cells';
+import { getCell, hasDecimals, isNumber, splitInlineComment } from './cells';
 import type { Row } from './splitRows';
 
 const OPTIONAL_ROLES = ['name', 'note', 'speedLimit', 'direction', 'directionType'] as const;
@@ -40,9 +40,9 @@ export function addDefaultNameColumn(columns: ColumnMapping, rows: readonly Row[
 
 /** Without a header, a file is either an iGO list or longitude, latitude, name. */
 export function detectPositionalColumns(rows: readonly Row[]): ColumnMapping {
-  const first = findFirstUsedColumn(rows);
-  const lon = [first + 1, first].find((index) => isIgoList(rows, index));
-  if (lon === undefined) return { lon: first, lat: first + 1, name: first + 2 };
+  const firstIndex = findFirstUsedColumn(rows);
+  const lon = [firstIndex + 1, firstIndex].find((index) => isIgoList(rows, index));
+  if (lon === undefined) return { lon: firstIndex, lat: firstIndex + 1, name: firstIndex + 2 };
   return { lon, lat: lon + 1, speedLimit: lon + 3, directionType: lon + 4, direction: lon + 5 };
 }
 
@@ -78,11 +78,4 @@ function isIgoList(rows: readonly Row[], lon: number): boolean {
     igoRows.some((row) => hasDecimals(getCell(row, index))),
   );
   return hasBothCoordinates && igoRows.length > rows.length / 2;
-}
-
-/** iGO rows may end in a comment, as in `270 // bridge`. */
-export function splitInlineComment(cell: string): { value: string; comment: string } {
-  const index = cell.indexOf('//');
-  if (index === -1) return { value: cell, comment: '' };
-  return { value: cell.slice(0, index).trim(), comment: cell.slice(index + 2).trim() };
 }

@@ -145,6 +145,97 @@ describe('choices in the preview', () => {
   });
 });
 
+describe('hemisphere columns', () => {
+  test.each([
+    ['after each coordinate', 'Latitude,N/S,Longitude,E/W,Name\n33.4,S,70.6,W,Gate'],
+    ['before each coordinate', 'ns,lat,ew,lon,name\nS,33.4,W,70.6,Gate'],
+    ['in words', 'lat;lon;a;b;name\n33,4;70,6;South;West;Gate'],
+    ['without a header', '70.6,33.4,Gate,s,w'],
+  ])('%s give the signs', (_layout, text) => {
+    expect(readWholeFile('list.csv', text).points).toEqual([
+      { lat: -33.4, lon: -70.6, name: 'Gate', source: 'txt' },
+    ]);
+  });
+
+  test('a hemisphere that first occurs far into the file gives its sign', () => {
+    const text = `lat,N/S,lon,E/W\n${'51.5,N,0.1,E\n'.repeat(2000)}51.6,N,0.2,W`;
+
+    expect(readWholeFile('list.csv', text).points.slice(-2)).toMatchObject([
+      { lat: 51.5, lon: 0.1 },
+      { lat: 51.6, lon: -0.2 },
+    ]);
+  });
+
+  test('a single column counts when its header names it', () => {
+    const { points } = readWholeFile('list.csv', 'lat,lon,E/W\n52.5,1.9,W');
+
+    expect(points).toMatchObject([{ lat: 52.5, lon: -1.9 }]);
+  });
+
+  test('the signs stay with their axes when the coordinates are swapped', () => {
+    const { points } = readWholeFile('list.csv', '40.7,74.1,N,W', { swapCoordinates: true });
+
+    expect(points).toMatchObject([{ lat: 40.7, lon: -74.1 }]);
+  });
+
+  test('a hemisphere is not taken for the name', () => {
+    expect(getNames(readWholeFile('list.csv', '74.1,40.7,W,N'))).toEqual(['Unnamed point']);
+  });
+
+  test.each([
+    ['in a single column', 'lat,lon,name,approach\n48.1,11.5,Gate,S', 11.5],
+    ['beside signed coordinates', 'lat,lon,name,street,avenue\n48.1,-11.5,Gate,S,W', -11.5],
+  ])('directions of travel %s give no sign', (_layout, text, lon) => {
+    expect(readWholeFile('list.csv', text).points).toMatchObject([{ lat: 48.1, lon }]);
+  });
+});
+
+describe('lists pasted together', () => {
+  const FIRST_LIST = 'lon,lat,name\n11.5,48.1,Bridge\n';
+
+  test.each([
+    ['the same header', `${FIRST_LIST}lon,lat,name\n11.6,48.2,Gate`],
+    ['exchanged coordinates', `${FIRST_LIST}lat,lon,name\n48.2,11.6,Gate`],
+    ['the name first', `${FIRST_LIST}Name,Latitude,Longitude\nGate,48.2,11.6`],
+    ['more columns', `${FIRST_LIST}name,note,lat,lon\nGate,,48.2,11.6`],
+    ['its header in a comment', `${FIRST_LIST}# lat, lon, name\n48.2,11.6,Gate`],
+    ['the only header', '11.5,48.1,Bridge\nname,lat,lon\nGate,48.2,11.6'],
+  ])('a second list with %s is read by its own columns', (_layout, text) => {
+    expect(readWholeFile('list.csv', text)).toMatchObject({
+      points: [BRIDGE, { lon: 11.6, lat: 48.2, name: 'Gate' }],
+      skippedCount: 0,
+    });
+  });
+
+  test('a second header is found wherever the chunks of a long file end', () => {
+    const rowCounts = Array.from({ length: 20 }, (_, index) => 950 + index);
+
+    const lastPoints = rowCounts.map((rowCount) => {
+      const text = `${'11.5,48.1,Bridge\n'.repeat(rowCount)}lat,lon,name\n48.1,11.5,Bridge`;
+      return readWholeFile('list.csv', text).points[rowCount];
+    });
+
+    expect(lastPoints).toEqual(rowCounts.map(() => BRIDGE));
+  });
+
+  test('a repeated header keeps the chosen columns', () => {
+    const list = 'lon,lat,name,road\n11.5,48.1,Camera,Bridge\n';
+
+    const file = readWholeFile('list.csv', list + list, { columns: { lon: 0, lat: 1, name: 3 } });
+
+    expect(getNames(file)).toEqual(['Bridge', 'Bridge']);
+  });
+
+  test('a faulty row with compass points is not taken for a header', () => {
+    const text = `${FIRST_LIST},,North,East\n11.5,48.1,Bridge`;
+
+    expect(readWholeFile('list.csv', text)).toMatchObject({
+      points: [BRIDGE, BRIDGE],
+      skippedRows: [{ row: 3, reason: 'longitude missing' }],
+    });
+  });
+});
+
 describe('text fields', () => {
   test('a description is the note, and other columns are the extra', () => {
     const text = 'id,lon,lat,name,description,type\n7,11.5,48.1,Bridge,North side,fixed';
@@ -166,6 +257,15 @@ describe('text fields', () => {
     expect(getNames(readWholeFile('list.txt', '11.5|48.1'))).toEqual(['Unnamed point']);
   });
 
+  test.each([
+    ['"Bridge"', 'Bridge'],
+    ['"Bridge, north"', 'Bridge, north'],
+    ['"The ""Big"" one"', 'The "Big" one'],
+    ['The "Big" one', 'The "Big" one'],
+  ])('the cell %s gives the name %s', (cell, name) => {
+    expect(getNames(readWholeFile('list.csv', `11.5,48.1,${cell},"fixed"`))).toEqual([name]);
+  });
+
   test('an unmatched quote does not consume the next rows', () => {
     const text = '1.5,2.5,"Big" junction\n1.6,2.6,"Open\n1.7,2.7,"Last"';
 
@@ -184,7 +284,9 @@ describe('text fields', () => {
 
         const { points } = readWholeFile('list.csv', text);
 
-        expect(points.map((point) => point.note ?? '')).toEqual(allNotes.map((it) => it.trim()));
+        expect(points.map((point) => point.note ?? '')).toEqual(
+          allNotes.map((cell) => cell.trim()),
+        );
       },
     );
     await fc.assert(property, { numRuns: 40 });

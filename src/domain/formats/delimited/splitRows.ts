@@ -22,8 +22,9 @@ const LINE_BREAK = /\r\r?\n|\r|\n/g;
 export function splitRows(text: string, startIndex: number, delimiter: Delimiter): RowChunk {
   const lineEndIndex = findLineEnd(text, startIndex + CHUNK_LENGTH);
   const lines = sliceLines(text, startIndex, lineEndIndex);
-  if (!lines.includes(' "')) {
-    const { data, errors } = parseLines(lines, delimiter);
+  const unquotedLines = removeOptionalQuotes(lines, delimiter);
+  if (!unquotedLines.includes(' "')) {
+    const { data, errors } = parseLines(unquotedLines, delimiter);
     if (errors.length === 0) return { rows: data, endIndex: lineEndIndex };
   }
 
@@ -32,6 +33,18 @@ export function splitRows(text: string, startIndex: number, delimiter: Delimiter
   const endIndex = findRowEnd(text, quotedField, startIndex, lineEndIndex);
   const repairedLines = sliceLines(text, startIndex, endIndex).replace(quotedField, repairField);
   return { rows: parseLines(repairedLines, delimiter).data, endIndex };
+}
+
+/**
+ * Removes all quotes if each pair encloses a whole field without a delimiter, a line break or a
+ * quote. papaparse splits text without quotes about three times faster.
+ */
+function removeOptionalQuotes(lines: string, delimiter: Delimiter): string {
+  if (!lines.includes('"')) return lines;
+  const content = `[^"${delimiter}\\n]*`;
+  const field = `(?: *"${content}" *|${content})`;
+  const areOptional = new RegExp(`^${field}(?:[${delimiter}\\n]${field})*$`).test(lines);
+  return areOptional ? lines.split('"').join('') : lines;
 }
 
 function parseLines(lines: string, delimiter: Delimiter): Papa.ParseResult<string[]> {

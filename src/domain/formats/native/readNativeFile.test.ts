@@ -31,6 +31,8 @@ test.each([
   [{ name: undefined }, '“name” is missing'],
   [{ enabled: 1 }, '“enabled” must be true or false, not 1'],
   [{ speedLimitKmh: 5 }, '“speedLimitKmh” must be a number from 10 to 300'],
+  [{ listValues: 5 }, '“listValues” must be an object'],
+  [{ listValues: { lat: 95 } }, '“lat” must be a number from -90 to 90, not 95'],
   [{ categoryId: 'mobile' }, 'its category “mobile” is not in the file'],
   [{ id: 'a' }, 'the id “a” is used twice'],
 ])('a point with %j is refused', (fields, message) => {

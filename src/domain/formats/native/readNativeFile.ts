@@ -5,12 +5,14 @@ import { UserFacingError } from '../../model/UserFacingError';
 import { formatInteger } from '../../text/format';
 import { NATIVE_FILE_VERSION } from '../fileFormats';
 import type { PointCollector } from '../PointCollector';
-import type { ReaderResult } from '../types';
+import type { NativeLibrary, ReaderResult } from '../types';
 import { FieldError, isRecord, type JsonRecord } from './fieldRules';
 import { parseJsonInChunks } from './parseJsonInChunks';
 import { validateCategory, validatePoint } from './validateRecords';
 
 const RECORDS_PER_STEP = 500;
+const PROGRESS_WHEN_PARSED = 0.5;
+const PROGRESS_WHEN_VALIDATED = 0.9;
 
 interface NativeDocument {
   readonly categories: readonly unknown[];
@@ -19,13 +21,13 @@ interface NativeDocument {
 
 /** Validates the whole file before the first point goes to `collector`. */
 export function* readNativeFile(text: string, collector: PointCollector): Job<ReaderResult> {
-  const file = validateDocument(yield* scaleProgress(parseJsonInChunks(text), 0, 0.5));
-  const categories = yield* scaleProgress(validateCategories(file.categories), 0.5, 0.5);
-  const points = yield* scaleProgress(validatePoints(file.points, categories), 0.5, 0.9);
+  const value = yield* scaleProgress(parseJsonInChunks(text), 0, PROGRESS_WHEN_PARSED);
+  const validation = validateLibrary(validateDocument(value));
+  const library = yield* scaleProgress(validation, PROGRESS_WHEN_PARSED, PROGRESS_WHEN_VALIDATED);
 
-  const delivery = forEachBatch(points, (batch) => collector.addValidPoints(batch));
-  yield* scaleProgress(delivery, 0.9, 1);
-  return { library: { categories, points }, emptyReason: 'This Roadcue file holds no points.' };
+  const delivery = forEachBatch(library.points, (batch) => collector.addValidPoints(batch));
+  yield* scaleProgress(delivery, PROGRESS_WHEN_VALIDATED, 1);
+  return { library, emptyReason: 'This Roadcue file holds no points.' };
 }
 
 function validateDocument(value: unknown): NativeDocument {
@@ -41,6 +43,11 @@ function validateDocument(value: unknown): NativeDocument {
     );
   }
   return { categories, points };
+}
+
+function* validateLibrary(file: NativeDocument): Job<NativeLibrary> {
+  const categories = yield* scaleProgress(validateCategories(file.categories), 0, 0);
+  return { categories, points: yield* validatePoints(file.points, categories) };
 }
 
 function validateCategories(values: readonly unknown[]): Job<Category[]> {
@@ -77,7 +84,7 @@ function addUniqueValue(values: Set<string>, value: string, field: string): void
   }
 }
 
-/** Adds the position of the failing record to a `FieldError`. */
+/** Adds the ordinal of the failing record to a `FieldError`. */
 function* validateList<TRecord>(
   values: readonly unknown[],
   label: string,
@@ -94,8 +101,8 @@ function* validateList<TRecord>(
     yield* forEachBatch(values, validateBatch, RECORDS_PER_STEP);
   } catch (error) {
     if (!(error instanceof FieldError)) throw error;
-    const position = formatInteger(records.length + 1);
-    throw new UserFacingError(`${label} ${position} in this file is invalid: ${error.message}.`);
+    const ordinal = formatInteger(records.length + 1);
+    throw new UserFacingError(`${label} ${ordinal} in this file is invalid: ${error.message}.`);
   }
   return records;
 }

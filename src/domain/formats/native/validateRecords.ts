@@ -18,6 +18,7 @@ import {
   type Point,
 } from '../../model/point';
 import { SOUND_IDS } from '../../model/sound';
+import { MAX_LATITUDE_DEG, MAX_LONGITUDE_DEG } from '../coordinateRanges';
 import type { Mutable } from '../types';
 import {
   BOOLEAN,
@@ -32,8 +33,8 @@ import {
   type Rule,
 } from './fieldRules';
 
-const LATITUDE = createNumberRule({ min: -90, max: 90 });
-const LONGITUDE = createNumberRule({ min: -180, max: 180 });
+const LATITUDE = createNumberRule({ min: -MAX_LATITUDE_DEG, max: MAX_LATITUDE_DEG });
+const LONGITUDE = createNumberRule({ min: -MAX_LONGITUDE_DEG, max: MAX_LONGITUDE_DEG });
 const POINT_NAME = createTextRule(0, MAX_NAME_LENGTH);
 const SOURCE = createChoiceRule(POINT_SOURCES);
 const TIMESTAMP = createNumberRule({ min: 0, max: Number.MAX_SAFE_INTEGER });

@@ -66,8 +66,9 @@ export class XmlScanner {
     this.skipPast('>', tagIndex);
     const tagName = this.text.slice(tagIndex + 2, this.index - 1);
     const openTag = this.openTags.pop();
-    if (openTag === undefined)
+    if (openTag === undefined) {
       throw this.createSyntaxError(tagIndex, 'an end tag has no start tag');
+    }
     if (tagName !== openTag && tagName.trimEnd() !== openTag) {
       throw this.createSyntaxError(tagIndex, `<${openTag}> is not closed`);
     }

@@ -1,7 +1,8 @@
 import type { Job } from '../../jobs/job';
 import type { PointCollector, PointEntry } from '../PointCollector';
 import type { ReaderResult } from '../types';
-import { getChildText, readXmlItems, type XmlElement } from './xmlElements';
+import { readXmlItems } from './readXmlItems';
+import { getChildText, type XmlElement } from './xmlElements';
 
 const WAYPOINTS = {
   itemName: 'wpt',

@@ -1,9 +1,10 @@
 import type { Job } from '../../jobs/job';
-import { parseDecimal } from '../../text/parseDecimal';
-import type { PointCollector, PointEntry } from '../PointCollector';
+import { isValidPosition } from '../coordinateRanges';
+import type { PointCollector } from '../PointCollector';
 import type { ReaderResult } from '../types';
 import { createExtendedDataReader } from './readExtendedData';
-import { findChildren, getChildText, getText, readXmlItems, type XmlElement } from './xmlElements';
+import { readXmlItems } from './readXmlItems';
+import { findChildren, getChildText, getText, type XmlElement } from './xmlElements';
 
 const PLACEMARKS = {
   itemName: 'Placemark',
@@ -16,7 +17,10 @@ const PLACEMARKS = {
   ]),
 };
 
-type Position = Pick<PointEntry, 'lon' | 'lat'>;
+interface Position {
+  readonly lon: string;
+  readonly lat: string;
+}
 
 export function* readKml(text: string, collector: PointCollector): Job<ReaderResult> {
   const readExtendedData = createExtendedDataReader();
@@ -45,20 +49,14 @@ export function* readKml(text: string, collector: PointCollector): Job<ReaderRes
 
 /** Returns the first valid position, or else the first, so that its fault is reported. */
 function selectPosition(positions: readonly Position[]): Position | undefined {
-  return (positions.length > 1 ? positions.find(isValidPosition) : undefined) ?? positions[0];
+  if (positions.length <= 1) return positions[0];
+  return positions.find(({ lon, lat }) => isValidPosition(lon, lat)) ?? positions[0];
 }
 
-function isValidPosition({ lon, lat }: Position): boolean {
-  const getMagnitude = (value: Position['lon']): number =>
-    Math.abs(parseDecimal(String(value)) ?? Infinity);
-  return getMagnitude(lon) <= 180 && getMagnitude(lat) <= 90;
-}
-
-/** Reads the first `lon,lat[,altitude]` tuple; real files put spaces around its commas. */
+/** Reads the first `lon,lat[,altitude]` tuple. */
 function readPosition(coordinates: XmlElement): Position {
   const text = getText(coordinates);
-  const values = /\s/.test(text) ? text.split(',').map(trimText).join(',').split(/\s/)[0] : text;
-  const parts = (values ?? '').split(',');
+  const parts = selectFirstTuple(text).split(',');
   // More than three values are decimal commas: `11,5,48,1` is not longitude 11, latitude 5.
   if (parts.length > 3 && !text.includes('.')) {
     return { lon: parts.slice(0, 2).join(','), lat: parts.slice(2, 4).join(',') };
@@ -66,8 +64,11 @@ function readPosition(coordinates: XmlElement): Position {
   return { lon: parts[0] ?? '', lat: parts[1] ?? '' };
 }
 
-function trimText(text: string): string {
-  return text.trim();
+/** White space separates tuples, but real files also put it around the commas within one. */
+function selectFirstTuple(text: string): string {
+  if (!/\s/.test(text)) return text;
+  const values = text.split(',').map((value) => value.trim());
+  return values.join(',').split(/\s/)[0] ?? '';
 }
 
 function describeEmptyFile(outerNames: ReadonlySet<string>): string {
