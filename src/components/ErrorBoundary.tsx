@@ -1,5 +1,6 @@
 import { Component, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { PAGE_PADDING } from '../theme/metrics';
 import { useColors } from '../theme/theme';
 import { ActionButton } from './ActionButton';
 import { EmptyState } from './EmptyState';
@@ -52,5 +53,5 @@ function ErrorFallback({ onRetry }: { readonly onRetry: () => void }): ReactNode
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, paddingVertical: 48 },
+  content: { flexGrow: 1, paddingVertical: 48, paddingHorizontal: PAGE_PADDING },
 });
