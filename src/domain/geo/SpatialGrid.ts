@@ -1,7 +1,7 @@
 import { computeCircleBounds, isInBounds, type Bounds } from './bounds';
 import { computeDistanceM, type Coordinates } from './coordinates';
 
-export const CELL_SIZE_DEG = 0.05;
+const CELL_SIZE_DEG = 0.05;
 const CELLS_PER_DEGREE = 1 / CELL_SIZE_DEG;
 /** Includes a last column that holds only longitude 180. */
 const COLUMN_COUNT = 360 * CELLS_PER_DEGREE + 1;

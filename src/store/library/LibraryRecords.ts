@@ -89,7 +89,7 @@ function areAllReplaced<TRecord>(
   overwritten: readonly (TRecord | undefined)[],
   before: readonly TRecord[],
 ): boolean {
-  // An update lists both sides in the same order, which spares building a set of 100,000 records.
+  // An update lists both sides in the same order, which avoids building a set of 100,000 records.
   if (overwritten.every((record, index) => record === undefined || record === before[index]))
     return true;
   const beforeRecords = new Set(before);

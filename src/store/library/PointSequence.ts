@@ -16,7 +16,7 @@ interface Page {
  */
 export class PointSequence {
   private readonly pages = new Map<number, Page>();
-  /** Consecutive points of a change nearly always share a page, which spares the lookup. */
+  /** Consecutive points of a change nearly always share a page, which avoids the lookup. */
   private lastPage: Page | undefined;
   private cachedPoints: Point[] | undefined;
 
