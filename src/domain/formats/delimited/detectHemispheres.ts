@@ -27,8 +27,8 @@ export function detectHemispheres(
     (parseDecimal(getCell(row, index)) ?? 0) < 0;
   if (rows.some((row) => isNegative(row, lon) || isNegative(row, lat))) return {};
 
-  const northSouthIndexes = findMatchingColumns(rows, NORTH_OR_SOUTH);
-  const eastWestIndexes = findMatchingColumns(rows, EAST_OR_WEST);
+  const northSouthIndexes = findAxisColumns(rows, NORTH_OR_SOUTH, EAST_OR_WEST);
+  const eastWestIndexes = findAxisColumns(rows, EAST_OR_WEST, NORTH_OR_SOUTH);
   const isPair = northSouthIndexes.length === 1 && eastWestIndexes.length === 1;
   const isHemisphere = (index: number): boolean =>
     isPair || HEMISPHERE_HEADER.test(normalizeFieldName(getCell(header, index)));
@@ -38,10 +38,11 @@ export function detectHemispheres(
   };
 }
 
-/** Returns the indexes of the columns that are mostly filled, and only with matching cells. */
-function findMatchingColumns(rows: readonly Row[], pattern: RegExp): number[] {
+/** Returns the indexes of the columns in which most cells match `axis`, and none `otherAxis`. */
+function findAxisColumns(rows: readonly Row[], axis: RegExp, otherAxis: RegExp): number[] {
   return Array.from(rows[0]?.keys() ?? []).filter((index) => {
-    const cells = rows.map((row) => getCell(row, index)).filter((cell) => cell !== '');
-    return cells.length > rows.length / 2 && cells.every((cell) => pattern.test(cell));
+    const cells = rows.map((row) => getCell(row, index));
+    const matchCount = cells.filter((cell) => axis.test(cell)).length;
+    return matchCount > cells.length / 2 && !cells.some((cell) => otherAxis.test(cell));
   });
 }

@@ -166,6 +166,12 @@ describe('hemisphere columns', () => {
     ]);
   });
 
+  test('one faulty cell leaves the signs of the other rows intact', () => {
+    const text = 'lat,lon,a,b\n33.4,70.6,S,W\n33.5,70.7,S,W\n33.6,70.8,?,?';
+
+    expect(readWholeFile('list.csv', text).points[0]).toMatchObject({ lat: -33.4, lon: -70.6 });
+  });
+
   test('a single column counts when its header names it', () => {
     const { points } = readWholeFile('list.csv', 'lat,lon,E/W\n52.5,1.9,W');
 
