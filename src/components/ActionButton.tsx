@@ -3,6 +3,7 @@ import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'r
 import type { ColorName } from '../theme/colors';
 import { RADII } from '../theme/metrics';
 import { useColors } from '../theme/theme';
+import { getTintStyle } from '../theme/tintStyle';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
@@ -39,6 +40,7 @@ export function ActionButton(props: ActionButtonProps): ReactElement {
       style={[
         styles.button,
         background ? { backgroundColor: colors[background] } : styles.text,
+        variant === 'tonal' && getTintStyle(colors, 'accent'),
         style,
       ]}
     >

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
-import { useServices, useSetting } from './hooks/useServices';
+import { useAlertQuery } from './hooks/useAlertQuery';
+import { useServices } from './hooks/useServices';
 import { Notice } from './Notice';
 
 /** Shows that "Alert only these" is in force, and clears it with one tap. */
 export function AlertScopeNotice(): ReactElement | null {
   const { alertScope } = useServices();
-  const isRestricted = useSetting('alertScope') === 'query';
-  const alertQuery = useSetting('alertQuery') ?? '';
-  if (!isRestricted) return null;
+  const alertQuery = useAlertQuery();
+  if (alertQuery === undefined) return null;
   return (
     <Notice
       tone="warning"

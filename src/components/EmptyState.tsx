@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Tone } from '../theme/colors';
 import { useColors } from '../theme/theme';
+import { getTintStyle } from '../theme/tintStyle';
 import { AppText } from './AppText';
 import { useIsShortScreen } from './hooks/useIsShortScreen';
 import { Icon, type IconName } from './Icon';
@@ -22,9 +23,7 @@ export function EmptyState(props: EmptyStateProps): ReactElement {
   const iconSize = useIsShortScreen() ? 28 : 42;
   return (
     <View style={styles.container}>
-      <View
-        style={[styles.halo, { padding: iconSize * 0.36, backgroundColor: colors[`${tone}Tint`] }]}
-      >
+      <View style={[styles.halo, getTintStyle(colors, tone), { padding: iconSize * 0.36 }]}>
         <View
           style={[
             styles.disc,

@@ -4,19 +4,19 @@ import { Text } from 'react-native';
 import { ErrorBoundary } from './ErrorBoundary';
 
 test('a render error shows a fallback from which the screens can be restored', async () => {
-  let hasFault = true;
-  function FaultyScreen(): ReactElement {
-    if (hasFault) throw new Error('Render failed');
+  let shouldThrow = true;
+  function ThrowingScreen(): ReactElement {
+    if (shouldThrow) throw new Error('Render failed');
     return <Text>Home</Text>;
   }
   const consoleError = jest.spyOn(console, 'error').mockImplementation(() => undefined);
   await render(
     <ErrorBoundary onError={jest.fn()}>
-      <FaultyScreen />
+      <ThrowingScreen />
     </ErrorBoundary>,
   );
   consoleError.mockRestore();
-  hasFault = false;
+  shouldThrow = false;
 
   await fireEvent.press(screen.getByRole('button', { name: 'Back to Home' }));
 

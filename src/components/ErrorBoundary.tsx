@@ -10,7 +10,7 @@ interface ErrorBoundaryProps {
   readonly children: ReactNode;
 }
 
-/** Replaces the screens after a render error. The services, and so alerts and points, carry on. */
+/** Replaces the screens after a render error. The services, and so alerts and points, keep running. */
 export class ErrorBoundary extends Component<ErrorBoundaryProps, { hasError: boolean }> {
   override state = { hasError: false };
 

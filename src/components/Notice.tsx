@@ -3,6 +3,7 @@ import { PixelRatio, StyleSheet, View } from 'react-native';
 import type { Tone } from '../theme/colors';
 import { MIN_TARGET_SIZE, RADII } from '../theme/metrics';
 import { useColors } from '../theme/theme';
+import { getTintStyle } from '../theme/tintStyle';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
@@ -29,7 +30,7 @@ export function Notice(props: NoticeProps): ReactElement {
   const colors = useColors();
   const textColor = `${tone}Text` as const;
   return (
-    <View style={[styles.notice, { backgroundColor: colors[`${tone}Tint`] }]}>
+    <View style={[styles.notice, getTintStyle(colors, tone)]}>
       <View style={[styles.body, { flexBasis: MIN_BODY_WIDTH * PixelRatio.getFontScale() }]}>
         <Icon name={icon} color={colors[textColor]} />
         <View style={styles.texts}>

@@ -11,7 +11,7 @@ interface ProgressFooterProps {
   readonly onCancel: () => void;
 }
 
-/** Takes the place of a pinned button while its work runs. */
+/** Replaces a pinned button while its work runs. */
 export function ProgressFooter({ label, progress, onCancel }: ProgressFooterProps): ReactElement {
   return (
     <View style={styles.footer}>

@@ -9,7 +9,7 @@ import { useColors } from '../theme/theme';
 const ENTRY_OFFSET = 80;
 const CLOSE_DISTANCE = 60;
 const CLOSE_VELOCITY = 800;
-const SETTLE = { duration: 180 };
+const SLIDE_ANIMATION = { duration: 180 };
 
 interface SheetSurfaceProps {
   /** Shown under the handle. Dragging either downwards closes the sheet. */
@@ -31,7 +31,7 @@ export function SheetSurface({
   const position = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
 
   useEffect(() => {
-    offset.set(withTiming(0, SETTLE));
+    offset.set(withTiming(0, SLIDE_ANIMATION));
   }, [offset]);
 
   const drag = usePanGesture({
@@ -41,7 +41,7 @@ export function SheetSurface({
     },
     onDeactivate: ({ translationY, velocityY }) => {
       if (translationY > CLOSE_DISTANCE || velocityY > CLOSE_VELOCITY) scheduleOnRN(onClose);
-      else offset.set(withTiming(0, SETTLE));
+      else offset.set(withTiming(0, SLIDE_ANIMATION));
     },
   });
 

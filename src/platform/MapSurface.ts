@@ -25,8 +25,6 @@ export interface MapSurfaceProps {
   readonly markers: Markers;
   /** Drawn enlarged, with its alert radius, and never clustered. It is not in `markers.points`. */
   readonly selectedPoint?: Point;
-  /** False while the map is hidden. */
-  readonly isActive: boolean;
   readonly events: MapSurfaceEvents;
 }
 

@@ -42,11 +42,14 @@ test.each([
   expect(failingPairs).toEqual([]);
 });
 
-test.each(TONES)('the light %s tint stands out from the page', (tone) => {
-  const contrast = computeHexContrast(LIGHT_COLORS[`${tone}Tint`], LIGHT_COLORS.page);
+test.each(['accentTintBorder', 'dangerTint', 'warningTint', 'successTint'] as const)(
+  'the light %s stands out from the page',
+  (colorName) => {
+    const contrast = computeHexContrast(LIGHT_COLORS[colorName], LIGHT_COLORS.page);
 
-  expect(contrast).toBeGreaterThanOrEqual(MIN_TINT_CONTRAST);
-});
+    expect(contrast).toBeGreaterThanOrEqual(MIN_TINT_CONTRAST);
+  },
+);
 
 test.each(Object.values(GRADIENTS).flat())(
   'white text keeps 4.5:1 on the gradient stop %s',

@@ -2,7 +2,7 @@ export const LIGHT_COLORS = {
   page: '#FAF8F5',
   card: '#FFFFFF',
   border: '#E5E7EB',
-  /** Background of a selector, a text field or a skeleton block. */
+  /** Background of a selector or a text field. */
   fill: '#F6F7F9',
   /** Inactive part of a switch or a slider. */
   track: '#D1D5DB',
@@ -11,7 +11,9 @@ export const LIGHT_COLORS = {
   /** Graphics only; text in the accent colour uses `accentText`. */
   accent: '#3B82F6',
   accentText: '#1D58DB',
-  accentTint: '#E0EBFE',
+  accentTint: '#EFF6FF',
+  /** The hairline around `accentTint`, which alone has no edge on the page. */
+  accentTintBorder: '#3B82F659',
   button: '#2563EB',
   /** Text and icons on `button`, on a gradient and on a category colour. */
   onColor: '#FFFFFF',
@@ -51,6 +53,7 @@ export const DARK_COLORS: Colors = {
   accent: '#60A5FA',
   accentText: '#7CB6FB',
   accentTint: '#60A5FA29',
+  accentTintBorder: '#60A5FA29',
   button: '#2563EB',
   onColor: '#FFFFFF',
   danger: '#F87171',

@@ -67,7 +67,7 @@ test('acceptance check 9: a faulty query names its position and leaves the list 
 test('the bar marks the faulty part of a query', async () => {
   await openList();
   await typeQuery('lat > x');
-  const mark = screen.getByTestId('query-fault-mark', { includeHiddenElements: true });
+  const mark = screen.getByTestId('query-error-mark', { includeHiddenElements: true });
   expect(mark).toHaveTextContent('x');
 });
 

@@ -9,8 +9,8 @@ test('a new user imports the sample list, drives, and is alerted on the radar', 
   await openPreviewUrl(page, '/');
   const steps = [
     'Next',
-    'Allow location',
-    'Import a list',
+    'Continue',
+    'Import a file',
     'Choose a file',
     'Sample cameras.csv',
     'Import 450 points',

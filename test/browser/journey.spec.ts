@@ -40,7 +40,7 @@ test('a driver imports, curates and drives a list, and then imports its update',
 }) => {
   await test.step('the first run leads to Import', async () => {
     await openPreviewUrl(page, '/?bare');
-    for (const name of ['Next', 'Allow location', 'Import a list']) await pressButton(page, name);
+    for (const name of ['Next', 'Continue', 'Import a file']) await pressButton(page, name);
   });
 
   await test.step('the free tier keeps the nearest 500 points', async () => {
@@ -105,7 +105,7 @@ test('a driver imports, curates and drives a list, and then imports its update',
 
   await test.step('background mode warns with the screen locked', async () => {
     await page.getByRole('switch', { name: /^Background/ }).click();
-    for (const name of ['Continue', 'Allow notifications', 'Start background alerts']) {
+    for (const name of ['Continue', 'Continue', 'Start background alerts']) {
       await pressButton(page, name);
     }
     await expect(page.getByRole('switch', { name: /^Background/ })).toBeChecked();

@@ -14,7 +14,7 @@ test('first run, then Home and Radar without permission', async ({ page }) => {
   await pressButton(page, 'Next');
   await captureScreen(page, 'onboarding-location');
   await page.evaluate(() => (window.roadcue.standIns.permissions.promptAnswer = 'denied'));
-  await pressButton(page, 'Allow location');
+  await pressButton(page, 'Continue');
   await captureScreen(page, 'onboarding-import');
   await pressButton(page, 'Later');
   await captureScreen(page, 'home-location-denied');

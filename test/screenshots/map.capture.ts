@@ -39,6 +39,11 @@ function addTownPoints(): void {
   });
 }
 
+/** A trial click fails when another element covers the button. */
+async function expectZoomInUncovered(page: Page): Promise<void> {
+  await page.getByRole('button', { name: 'Zoom in' }).click({ trial: true });
+}
+
 test('map in a town', async ({ page }) => {
   await openPreview(page);
   await openTab(page, 'Map');
@@ -94,6 +99,7 @@ test('map of many points', async ({ page }) => {
   });
   await pressButton(page, 'Follow my position');
   await captureMap(page, 'unavailable');
+  await expectZoomInUncovered(page);
 
   await page.evaluate(() => {
     const { map, permissions } = window.roadcue.standIns;
@@ -103,6 +109,7 @@ test('map of many points', async ({ page }) => {
   await pressButton(page, 'Try again');
   await page.getByRole('button', { name: 'Try again' }).waitFor({ state: 'detached' });
   await captureMap(page, 'location-denied');
+  await expectZoomInUncovered(page);
 
   await pressButton(page, 'Not now');
   await page.evaluate(() => window.roadcue.services.library.setStatus('loading'));

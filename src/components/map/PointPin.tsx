@@ -5,7 +5,6 @@ import type { Point } from '../../domain/model/point';
 import { LIGHT_COLORS } from '../../theme/colors';
 import { SHADOWS } from '../../theme/metrics';
 import { useColors } from '../../theme/theme';
-import { useLibrary, useServices } from '../hooks/useServices';
 import { Icon } from '../Icon';
 import { createDiscStyle, MARKER_FRAME_STYLE } from './markerFrame';
 
@@ -18,12 +17,6 @@ interface PointPinProps {
   readonly point: Point;
   readonly category: Category;
   readonly isSelected: boolean;
-}
-
-/** The point's category, which re-renders the caller only when that category changes. */
-export function usePointCategory({ categoryId }: Point): Category {
-  const { library } = useServices();
-  return useLibrary(() => library.getCategory(categoryId));
 }
 
 /** A disc in the category's colour. A point that cannot alert is grey, with a struck-out bell. */

@@ -1,17 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Fix } from '../../domain/model/fix';
 import { applyOpacity } from '../../theme/colors';
 import { SHADOWS } from '../../theme/metrics';
 import { useColors } from '../../theme/theme';
-import { useDrive } from '../hooks/useServices';
 import { Icon } from '../Icon';
 import { createDiscStyle, MARKER_FRAME_STYLE } from './markerFrame';
-
-/** The last fix while the map is visible. A hidden map does not re-render for a fix. */
-export function useVisibleFix(isActive: boolean): Fix | undefined {
-  return useDrive(({ fix }) => (isActive ? fix : undefined));
-}
 
 /** The driver's position: an arrow that points up and that the caller rotates, or a dot. */
 export function PositionPuck({ hasHeading }: { readonly hasHeading: boolean }): ReactElement {

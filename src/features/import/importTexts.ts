@@ -73,8 +73,8 @@ export function describeLimit(
   tier: Tier,
 ): { title: string; message: string } {
   const keptCount = countImportedPoints(plan);
-  const holder = tier === 'free' ? 'The free version' : 'Roadcue';
-  const limit = `${holder} holds ${formatCount(pointLimit, 'point')}.`;
+  const productName = tier === 'free' ? 'The free version' : 'Roadcue';
+  const limit = `${productName} holds ${formatCount(pointLimit, 'point')}.`;
   if (keptCount === 0) {
     return {
       title: `No room for ${formatCount(plan.counts.overLimit, 'more point')}`,

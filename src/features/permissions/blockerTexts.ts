@@ -6,8 +6,8 @@ export interface BlockerText {
   readonly icon: IconName;
   readonly title: string;
   readonly message: string;
-  /** The prompt that resolves the blocker. Without one, only the Settings app can. */
-  readonly request?: { readonly kind: PermissionKind; readonly label: string };
+  /** The permission whose prompt resolves the blocker. Without one, only the Settings app can. */
+  readonly permissionKind?: PermissionKind;
 }
 
 export const BLOCKER_TEXTS: Readonly<Record<PermissionBlocker, BlockerText>> = {
@@ -16,7 +16,7 @@ export const BLOCKER_TEXTS: Readonly<Record<PermissionBlocker, BlockerText>> = {
     title: 'Roadcue needs your location',
     message:
       'It compares your position with your points on this phone, and keeps no record of where you drive.',
-    request: { kind: 'location', label: 'Allow location' },
+    permissionKind: 'location',
   },
   locationDenied: {
     icon: 'map-marker-off',
@@ -40,7 +40,7 @@ export const BLOCKER_TEXTS: Readonly<Record<PermissionBlocker, BlockerText>> = {
     title: 'Allow location all the time',
     message:
       'Next, choose “Always” or “Allow all the time”. With the app closed, Roadcue uses your location only while Background is on.',
-    request: { kind: 'backgroundLocation', label: 'Continue' },
+    permissionKind: 'backgroundLocation',
   },
   backgroundDenied: {
     icon: 'cellphone-lock',
@@ -51,7 +51,7 @@ export const BLOCKER_TEXTS: Readonly<Record<PermissionBlocker, BlockerText>> = {
     icon: 'bell-ring',
     title: 'Allow notifications',
     message: 'They show each alert above your navigation app, and tell you if alerts stop.',
-    request: { kind: 'notifications', label: 'Allow notifications' },
+    permissionKind: 'notifications',
   },
   notificationsDenied: {
     icon: 'bell-off',

@@ -1,7 +1,7 @@
 import { Canvas, Circle, Group, Path } from '@shopify/react-native-skia';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { RADIANS_PER_DEGREE } from '../../../domain/geo/coordinates';
+import { createConePath } from '../../../components/conePath';
 import {
   CONE_DEG_BY_STRENGTH,
   RADIUS_RANGE_M,
@@ -66,11 +66,9 @@ function scaleRadius(radiusM: number): number {
 
 /** An SVG path around the origin: a sector that opens upwards, or a circle without `coneDeg`. */
 function createZonePath(radius: number, coneDeg: number | undefined): string {
+  if (coneDeg !== undefined) return createConePath(radius, coneDeg);
   const arc = `A ${radius} ${radius} 0 0 1`;
-  if (coneDeg === undefined) return `M 0 ${-radius} ${arc} 0 ${radius} ${arc} 0 ${-radius} Z`;
-  const x = radius * Math.sin(coneDeg * RADIANS_PER_DEGREE);
-  const y = -radius * Math.cos(coneDeg * RADIANS_PER_DEGREE);
-  return `M 0 0 L ${-x} ${y} ${arc} ${x} ${y} Z`;
+  return `M 0 ${-radius} ${arc} 0 ${radius} ${arc} 0 ${-radius} Z`;
 }
 
 const styles = StyleSheet.create({

@@ -53,6 +53,7 @@ export function CategoryCard({ category }: { readonly category: Category }): Rea
         onPress={() => updateCategory({ enabled: !enabled })}
         style={styles.toggle}
       >
+        {/* The list recycles cards; the key stops a recycled switch from animating. */}
         <SwitchIndicator key={id} isOn={enabled} />
       </Touchable>
     </Card>

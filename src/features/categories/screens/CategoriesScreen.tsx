@@ -6,8 +6,9 @@ import { ActionButton } from '../../../components/ActionButton';
 import { AppText } from '../../../components/AppText';
 import { CategoryNameSheet } from '../../../components/CategoryNameSheet';
 import { EmptyState } from '../../../components/EmptyState';
+import { useIsLibraryLoading } from '../../../components/hooks/useIsLibraryLoading';
 import { useLibrary, useServices } from '../../../components/hooks/useServices';
-import { SkeletonRows } from '../../../components/SkeletonRows';
+import { LoadingPoints } from '../../../components/LoadingPoints';
 import { StackScreen } from '../../../components/StackScreen';
 import { TextField } from '../../../components/TextField';
 import { UndoRedoButtons } from '../../../components/UndoRedoButtons';
@@ -22,7 +23,7 @@ const MIN_SEARCHABLE_COUNT = 10;
 export function CategoriesScreen(): ReactElement {
   const navigation = useNavigation();
   const { categoryEditor } = useServices();
-  const isLoading = useLibrary(({ status }) => status === 'loading');
+  const isLoading = useIsLibraryLoading();
   const categories = useLibrary((state) => state.categories);
   const pointCount = useLibrary((state) => state.pointCount);
   const [searchText, setSearchText] = useState('');
@@ -31,8 +32,7 @@ export function CategoriesScreen(): ReactElement {
   if (isLoading) {
     return (
       <StackScreen title="Categories">
-        <AppText variant="rowTitle">Loading your points…</AppText>
-        <SkeletonRows label="Loading categories" />
+        <LoadingPoints />
       </StackScreen>
     );
   }

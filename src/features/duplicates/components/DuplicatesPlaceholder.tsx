@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '../../../components/ActionButton';
 import { AppText } from '../../../components/AppText';
 import { EmptyState } from '../../../components/EmptyState';
+import { useIsLibraryLoading } from '../../../components/hooks/useIsLibraryLoading';
 import { useLibrary, useSetting } from '../../../components/hooks/useServices';
 import { ProgressTrack } from '../../../components/ProgressTrack';
 import { SkeletonRows } from '../../../components/SkeletonRows';
@@ -22,7 +23,7 @@ export function DuplicatesPlaceholder(props: DuplicatesPlaceholderProps): ReactE
   const { progress, toleranceM } = props;
   const navigation = useNavigation();
   const units = useSetting('units');
-  const isLoading = useLibrary(({ status }) => status === 'loading');
+  const isLoading = useIsLibraryLoading();
   const pointCount = useLibrary((state) => state.pointCount);
   const pointsText = formatCount(pointCount, 'point');
 

@@ -23,14 +23,14 @@ export function useExport(): ExportController {
   const services = useServices();
   const [status, setStatus] = useState<ExportStatus>('idle');
   const [progress, setProgress] = useState(0);
-  const runningExport = useRef<AbortController>(undefined);
-  useEffect(() => () => runningExport.current?.abort(), []);
+  const runningExportRef = useRef<AbortController>(undefined);
+  useEffect(() => () => runningExportRef.current?.abort(), []);
 
   async function start(format: ExportFormat, scope: ExportScope): Promise<void> {
-    if (runningExport.current && !runningExport.current.signal.aborted) return;
+    if (runningExportRef.current) return;
     const controller = new AbortController();
     const { signal } = controller;
-    runningExport.current = controller;
+    runningExportRef.current = controller;
     setStatus('writing');
     setProgress(0);
     try {
@@ -43,12 +43,14 @@ export function useExport(): ExportController {
     } catch {
       if (!signal.aborted) setStatus('failed');
     } finally {
-      controller.abort();
+      // After a cancellation, a newer export may be running.
+      if (runningExportRef.current === controller) runningExportRef.current = undefined;
     }
   }
 
   function cancel(): void {
-    runningExport.current?.abort();
+    runningExportRef.current?.abort();
+    runningExportRef.current = undefined;
     setStatus('idle');
   }
 

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Badge } from '../../../components/Badge';
 import { Card } from '../../../components/Card';
+import { useIsLibraryLoading } from '../../../components/hooks/useIsLibraryLoading';
 import { useIsShortScreen } from '../../../components/hooks/useIsShortScreen';
 import { useLibrary, useServices, useSetting } from '../../../components/hooks/useServices';
 import { ProgressTrack } from '../../../components/ProgressTrack';
@@ -18,7 +19,7 @@ export function PointCountCard(): ReactElement {
   const tier = useSetting('tier');
   const pointCount = useLibrary((state) => state.pointCount);
   const pointLimit = POINT_LIMIT_BY_TIER[tier];
-  const isLoading = useLibrary((state) => state.status === 'loading');
+  const isLoading = useIsLibraryLoading();
   const isShortScreen = useIsShortScreen();
   const description = useLibraryDescription();
   const nearestDistance = useNearestDistance();

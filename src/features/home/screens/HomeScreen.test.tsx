@@ -86,12 +86,7 @@ describe('the Background switch', () => {
     await setPermissions(context, NOTHING_REQUESTED);
 
     await pressControl('Background', 'switch');
-    for (const label of [
-      'Allow location',
-      'Continue',
-      'Allow notifications',
-      'Start background alerts',
-    ])
+    for (const label of ['Continue', 'Continue', 'Continue', 'Start background alerts'])
       await pressControl(label);
 
     expect(context.standIns.permissions.requestedKinds).toEqual([

@@ -13,24 +13,24 @@ interface MoreOptionsProps {
   readonly onChooseRegion: () => void;
 }
 
-/** The choices that few files need. They are unfolded at once when the file gave no points. */
+/** The choices that few files need. They are expanded at once when the file gave no points. */
 export function MoreOptions({ preview, onChooseRegion }: MoreOptionsProps): ReactElement {
   const { importer } = useServices();
   const colors = useColors();
-  const [isUnfolded, setIsUnfolded] = useState(false);
+  const [isExpanded, setIsExpanded] = useState(false);
   const { region, reverseDirections = false } = useImportState((state) => state.choices);
   const { result } = preview;
   if (result.pointCount === 0) return <ReadOptionRows result={result} />;
 
   const canReverse = preview.hasDirections && !result.library;
-  if (!isUnfolded) {
+  if (!isExpanded) {
     return (
       <Row
         icon="tune-variant"
         title="More options"
         subtitle={canReverse ? 'Region, directions, format, encoding' : 'Region, format, encoding'}
         trailing={<Icon name="chevron-down" color={colors.secondaryText} />}
-        onPress={() => setIsUnfolded(true)}
+        onPress={() => setIsExpanded(true)}
       />
     );
   }

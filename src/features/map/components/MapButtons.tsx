@@ -52,7 +52,7 @@ export function MapButtons({ session, onLocate }: MapButtonsProps): ReactElement
         icon="map-marker-plus"
         variant="primary"
         size={DRIVING_TARGET_SIZE}
-        label={isFollowingFix ? 'Mark my position' : 'Add a point at the centre'}
+        label={isFollowingFix ? 'Mark here' : 'Add a point at the centre'}
         onPress={
           isFollowingFix
             ? driving.markHere

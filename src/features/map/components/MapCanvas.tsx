@@ -27,14 +27,7 @@ export function MapCanvas({ session, isActive }: MapCanvasProps): ReactElement |
   useEffect(() => (isActive ? tiles.pause : undefined), [isActive, tiles]);
 
   const events = session.surfaceEvents;
-  const props: MapSurfaceProps = {
-    viewport,
-    cameraTarget,
-    markers,
-    selectedPoint,
-    isActive,
-    events,
-  };
+  const props: MapSurfaceProps = { viewport, cameraTarget, markers, selectedPoint, events };
   if (status === 'unavailable') return <SkiaSurface {...props} />;
   return Surface ? <Surface {...props} onReady={onReady} /> : null;
 }

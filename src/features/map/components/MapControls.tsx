@@ -2,17 +2,18 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
+import { useIsShortScreen } from '../../../components/hooks/useIsShortScreen';
 import { useTabBarInset } from '../../../components/hooks/useTabBarInset';
 import { SnackbarAnchor } from '../../../components/SnackbarAnchor';
-import { UndoRedoBar } from '../../../components/UndoRedoBar';
-import { PAGE_PADDING } from '../../../theme/metrics';
+import { MIN_TARGET_SIZE, PAGE_PADDING } from '../../../theme/metrics';
 import type { MapSession } from '../session/mapSession';
-import { LocationNotice } from './LocationNotice';
+import { FollowStatus } from './FollowStatus';
 import { MapAttribution } from './MapAttribution';
 import { MapButtons } from './MapButtons';
 import { MapTopCard } from './MapTopCard';
 import { PointSheet } from './PointSheet';
 import { TileBanner } from './TileBanner';
+import { UndoRedoBar } from './UndoRedoBar';
 
 const GAP = 8;
 
@@ -20,6 +21,7 @@ const GAP = 8;
 export function MapControls({ session }: { readonly session: MapSession }): ReactElement {
   const insets = useSafeAreaInsets();
   const tabBarInset = useTabBarInset();
+  const isShortScreen = useIsShortScreen();
   const selection = useStore(session, (state) => state.selection);
   const selectedPoint = useStore(session, (state) => state.selectedPoint);
   const isFollowing = useStore(session, (state) => state.isFollowing);
@@ -34,10 +36,12 @@ export function MapControls({ session }: { readonly session: MapSession }): Reac
     <View style={[StyleSheet.absoluteFill, styles.overlay]}>
       <View style={[styles.top, { paddingTop: insets.top + 12 }]}>
         <MapTopCard session={session} />
-        <TileBanner />
-        {hasAskedToFollow && isFollowing && (
-          <LocationNotice onClose={session.camera.stopFollowing} />
-        )}
+        <View style={[styles.banners, isShortScreen && !selectedPoint && styles.besideButtons]}>
+          <TileBanner />
+          {hasAskedToFollow && isFollowing && (
+            <FollowStatus onClose={session.camera.stopFollowing} />
+          )}
+        </View>
       </View>
       <View style={[styles.bottom, { marginBottom: selectedPoint ? GAP : tabBarInset - GAP / 2 }]}>
         <View style={styles.row}>
@@ -61,7 +65,9 @@ export function MapControls({ session }: { readonly session: MapSession }): Reac
 const styles = StyleSheet.create({
   overlay: { pointerEvents: 'box-none' },
   top: { gap: GAP, paddingHorizontal: PAGE_PADDING, zIndex: 1, pointerEvents: 'box-none' },
-  // When space runs out, the topmost buttons go under the cards instead of pushing the rest down.
+  banners: { gap: GAP, pointerEvents: 'box-none' },
+  besideButtons: { marginRight: MIN_TARGET_SIZE + GAP },
+  // When space runs out, the buttons overflow upwards, beside the banners, and not into the tab bar.
   bottom: {
     flex: 1,
     minHeight: 0,

@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 import { ActionButton } from '../../../components/ActionButton';
 import { AppText } from '../../../components/AppText';
 import { FloatingCard } from '../../../components/FloatingCard';
+import { useIsLibraryLoading } from '../../../components/hooks/useIsLibraryLoading';
 import { useLibrary, useServices } from '../../../components/hooks/useServices';
 import { SquareButton } from '../../../components/SquareButton';
 import { SwitchIndicator } from '../../../components/SwitchIndicator';
@@ -20,7 +21,7 @@ const ADD_HINT = 'Hold the map to add a point';
 /** "Show filtered" while there is a search result, and otherwise what the library holds. */
 export function MapTopCard({ session }: { readonly session: MapSession }): ReactElement {
   const result = useStore(useServices().search, (state) => state.result);
-  const isLoading = useLibrary(({ status }) => status === 'loading');
+  const isLoading = useIsLibraryLoading();
   const isFiltered = useStore(session, (state) => state.isFiltered);
   if (!result || isLoading) return <LibrarySummary isLoading={isLoading} />;
 

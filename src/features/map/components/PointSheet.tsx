@@ -4,14 +4,14 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ActionButton } from '../../../components/ActionButton';
 import { AppText } from '../../../components/AppText';
+import { useCategory } from '../../../components/hooks/useCategory';
+import { useDistanceText } from '../../../components/hooks/useDistanceText';
 import { useIsShortScreen } from '../../../components/hooks/useIsShortScreen';
-import { useDrive, useSetting } from '../../../components/hooks/useServices';
+import { useSetting } from '../../../components/hooks/useServices';
 import { IconTile } from '../../../components/IconTile';
-import { usePointCategory } from '../../../components/map/PointPin';
 import { SheetSurface } from '../../../components/SheetSurface';
 import { SpeedLimitSign } from '../../../components/SpeedLimitSign';
 import { SquareButton } from '../../../components/SquareButton';
-import { computeDistanceM } from '../../../domain/geo/coordinates';
 import type { Point } from '../../../domain/model/point';
 import { formatCoordinates, formatInteger } from '../../../domain/text/format';
 import { formatDistance } from '../../../domain/text/units';
@@ -31,12 +31,10 @@ interface PointSheetProps {
 export function PointSheet({ point, selection, editor }: PointSheetProps): ReactElement {
   const navigation = useNavigation();
   const units = useSetting('units');
-  const category = usePointCategory(point);
+  const category = useCategory(point.categoryId);
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, PAGE_PADDING);
   const isShortScreen = useIsShortScreen();
-  const distanceText = useDrive(
-    ({ fix }) => fix && `${formatDistance(computeDistanceM(fix, point), units)} away`,
-  );
+  const distanceText = useDistanceText(point);
   const alertText =
     point.enabled && category.enabled
       ? `Alerts within ${formatDistance(category.radiusM, units)}`
@@ -55,7 +53,7 @@ export function PointSheet({ point, selection, editor }: PointSheetProps): React
           maxFontSizeMultiplier={MAX_MAP_FONT_SCALE}
           numberOfLines={2}
         >
-          {distanceText ? `${distanceText} · ${category.name}` : category.name}
+          {distanceText ? `${distanceText} away · ${category.name}` : category.name}
         </AppText>
       </View>
       {point.speedLimitKmh !== undefined && (

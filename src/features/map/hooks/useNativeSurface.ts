@@ -10,7 +10,7 @@ interface NativeSurfaceState {
   readonly Surface?: NativeMapSurface;
 }
 
-/** Loads the native map, and gives up on it when it is visible and not ready in time. */
+/** Loads the native map, and times out when it is visible and not ready within `READY_TIMEOUT_MS`. */
 export function useNativeSurface(
   isActive: boolean,
 ): NativeSurfaceState & { readonly onReady: () => void } {

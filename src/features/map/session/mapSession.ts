@@ -56,11 +56,11 @@ export function createMapSession(services: Services, size: Size): MapSession {
     });
   }
 
-  /** Until a fix or the user has placed the camera, the map shows the whole library. */
+  /** Until a fix or the user has moved the camera, the map shows the whole library. */
   function refreshLibrary(): void {
     const { cameraTarget, isFollowing } = store.getState();
-    const isUnplaced = cameraTarget === WORLD_CAMERA && isFollowing;
-    if (isUnplaced && library.getState().status === 'ready') {
+    const hasInitialCamera = cameraTarget === WORLD_CAMERA && isFollowing;
+    if (hasInitialCamera && library.getState().status === 'ready') {
       camera.fitPositions(library.getPoints());
     }
     refreshMarkers();

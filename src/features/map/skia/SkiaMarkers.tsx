@@ -1,11 +1,13 @@
 import { memo, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { useCategory } from '../../../components/hooks/useCategory';
+import { useDrive } from '../../../components/hooks/useServices';
 import { useStableCallback } from '../../../components/hooks/useStableCallback';
 import { ClusterBubble } from '../../../components/map/ClusterBubble';
 import { MARKER_FRAME_SIZE } from '../../../components/map/markerFrame';
-import { PointPin, usePointCategory } from '../../../components/map/PointPin';
-import { PositionPuck, useVisibleFix } from '../../../components/map/PositionPuck';
+import { PointPin } from '../../../components/map/PointPin';
+import { PositionPuck } from '../../../components/map/PositionPuck';
 import type { Coordinates } from '../../../domain/geo/coordinates';
 import type { Cluster } from '../../../domain/map/clusters';
 import type { Point } from '../../../domain/model/point';
@@ -13,7 +15,7 @@ import { formatCount } from '../../../domain/text/format';
 import type { MapSurfaceEvents } from '../../../platform/MapSurface';
 import { locateMarker, projectPosition, type LiveCamera } from './liveCamera';
 
-const LIFTED_SCALE = 1.25;
+const DRAGGED_SCALE = 1.25;
 const ACCESSIBILITY_ACTIONS = [{ name: 'activate' }];
 
 interface PinnedViewProps extends ViewProps {
@@ -27,7 +29,7 @@ function PinnedView({ camera, markerKey, position, ...props }: PinnedViewProps):
   const marker = { ...projectPosition(position), key: markerKey };
   const placement = useAnimatedStyle(() => {
     const { x, y } = locateMarker(camera, marker);
-    const scale = camera.drag.get()?.key === marker.key ? LIFTED_SCALE : 1;
+    const scale = camera.drag.get()?.key === marker.key ? DRAGGED_SCALE : 1;
     return { transform: [{ translateX: x }, { translateY: y }, { scale }] };
   });
   return <Animated.View accessible {...props} style={[styles.marker, placement]} />;
@@ -43,7 +45,7 @@ export const SkiaPointMarker = memo(function SkiaPointMarker(
   props: MarkerProps & { readonly point: Point; readonly isSelected: boolean },
 ): ReactElement {
   const { camera, events, point, isSelected } = props;
-  const category = usePointCategory(point);
+  const category = useCategory(point.categoryId);
   return (
     <PinnedView
       camera={camera}
@@ -87,15 +89,16 @@ export function SkiaClusterMarker(
 }
 
 /** Reads the fix itself, so that a fix re-renders no other marker. */
-export function SkiaPositionMarker(props: {
+export function SkiaPositionMarker({
+  camera,
+}: {
   readonly camera: LiveCamera;
-  readonly isActive: boolean;
 }): ReactElement | null {
-  const fix = useVisibleFix(props.isActive);
+  const fix = useDrive((state) => state.fix);
   if (!fix) return null;
   return (
     <PinnedView
-      camera={props.camera}
+      camera={camera}
       markerKey="position"
       position={fix}
       role="img"

@@ -5,7 +5,7 @@ import { useServices } from '../../../components/hooks/useServices';
 import { clusterOverlappingPoints, getClusterZoom } from '../../../domain/map/markers';
 import { unprojectPosition } from '../../../domain/map/viewport';
 import type { MapSurfaceProps } from '../../../platform/MapSurface';
-import { SkiaGround } from './SkiaGround';
+import { SkiaBaseLayer } from './SkiaBaseLayer';
 import { SkiaClusterMarker, SkiaPointMarker, SkiaPositionMarker } from './SkiaMarkers';
 import { listTouchTargets } from './touchTargets';
 import { useLiveCamera } from './useLiveCamera';
@@ -13,7 +13,7 @@ import { useMapGestures } from './useMapGestures';
 
 /** The map without the Google Maps SDK: Skia draws the tiles, and the markers are views. */
 export function SkiaSurface(props: MapSurfaceProps): ReactElement {
-  const { viewport, markers, selectedPoint, isActive, events } = props;
+  const { viewport, markers, selectedPoint, events } = props;
   const { vibrator } = useServices().adapters;
   const camera = useLiveCamera(props);
   const zoom = getClusterZoom(viewport.zoom);
@@ -29,7 +29,7 @@ export function SkiaSurface(props: MapSurfaceProps): ReactElement {
 
   const gestures = useMapGestures(camera, targets, {
     onStart: events.onGestureStart,
-    onLift() {
+    onDragStart() {
       events.onGestureStart();
       vibrator.vibrateForConfirmation();
     },
@@ -50,8 +50,8 @@ export function SkiaSurface(props: MapSurfaceProps): ReactElement {
   return (
     <GestureDetector gesture={gestures}>
       <View collapsable={false} testID="skia-map" style={[StyleSheet.absoluteFill, styles.surface]}>
-        <SkiaGround camera={camera} selectedPoint={selectedPoint} />
-        <SkiaPositionMarker camera={camera} isActive={isActive} />
+        <SkiaBaseLayer camera={camera} selectedPoint={selectedPoint} />
+        <SkiaPositionMarker camera={camera} />
         {shownMarkers.clusters.map((cluster) => (
           <SkiaClusterMarker key={cluster.key} camera={camera} events={events} cluster={cluster} />
         ))}

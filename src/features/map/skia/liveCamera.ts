@@ -74,7 +74,7 @@ export function panCamera(camera: LiveCamera, distance: Vector): void {
   camera.y.set(Math.max(0, Math.min(1, camera.y.get() - distance.y / worldSize)));
 }
 
-/** Zooms so that the place under the screen position `focus` stays there. */
+/** Zooms so that the world position under the screen position `focus` stays there. */
 export function zoomCamera(camera: LiveCamera, levelCount: number, focus: Vector): void {
   'worklet';
   const anchor = convertToWorld(camera, focus);

@@ -34,7 +34,7 @@ export function listTouchTargets(markers: Markers, selectedPoint?: Point): Touch
   ];
 }
 
-/** The first of `targets` that is within a fingertip of the screen position `touch`. */
+/** The first of `targets` that is within `TOUCH_RADIUS` of the screen position `touch`. */
 export function findTouchTarget(
   camera: LiveCamera,
   targets: readonly TouchTarget[],

@@ -32,8 +32,8 @@ export interface GestureHandlers {
   readonly onStart: () => void;
   readonly onTap: (target: TouchTarget | undefined) => void;
   readonly onLongPress: (position: Vector) => void;
-  /** A long press has picked a marker up. */
-  readonly onLift: () => void;
+  /** A long press has started the drag of a marker. */
+  readonly onDragStart: () => void;
   /** Must clear `camera.drag`. */
   readonly onDrop: (marker: MarkerPosition) => void;
 }
@@ -45,18 +45,18 @@ export interface GestureHandlers {
 export function useMapGestures(
   camera: LiveCamera,
   targets: readonly TouchTarget[],
-  { onStart, onTap, onLongPress, onLift, onDrop }: GestureHandlers,
+  { onStart, onTap, onLongPress, onDragStart, onDrop }: GestureHandlers,
 ): ComposedGesture {
   const touchStart = useSharedValue<Vector>({ x: 0, y: 0 });
   const draggedTarget = useSharedValue<TouchTarget | undefined>(undefined);
 
-  const takeControl = (): void => {
+  const startGesture = (): void => {
     'worklet';
     camera.isUserDriven.set(true);
     scheduleOnRN(onStart);
   };
 
-  const pickUp = (target: TouchTarget): void => {
+  const startDrag = (target: TouchTarget): void => {
     'worklet';
     draggedTarget.set(target);
     camera.drag.set(target);
@@ -73,10 +73,10 @@ export function useMapGestures(
       cancelAnimation(camera.y);
     },
     onActivate: ({ pointerType, numberOfPointers }) => {
-      takeControl();
+      startGesture();
       const target = findTouchTarget(camera, targets, touchStart.get());
       if (!target || target.kind === 'cluster' || numberOfPointers > 1) return;
-      if (target.kind === 'selectedPoint' || pointerType !== PointerType.TOUCH) pickUp(target);
+      if (target.kind === 'selectedPoint' || pointerType !== PointerType.TOUCH) startDrag(target);
     },
     onUpdate: ({ x, y, changeX, changeY }) => {
       const target = draggedTarget.get();
@@ -105,7 +105,7 @@ export function useMapGestures(
       camera.y.set(withTiming(restingY, FLING_ANIMATION));
     },
     onFinalize: () => {
-      // A marker that was picked up and not dropped returns to its place.
+      // A marker whose drag ended without a drop returns to its stored position.
       if (draggedTarget.get()) camera.drag.set(undefined);
       draggedTarget.set(undefined);
     },
@@ -113,7 +113,7 @@ export function useMapGestures(
 
   const pinch = usePinchGesture({
     testID: 'map-pinch',
-    onActivate: takeControl,
+    onActivate: startGesture,
     onUpdate: ({ scaleChange, focalX, focalY }) => {
       if (draggedTarget.get()) return;
       zoomCamera(camera, Math.log2(scaleChange), { x: focalX, y: focalY });
@@ -128,8 +128,8 @@ export function useMapGestures(
       const target = findTouchTarget(camera, targets, { x, y });
       if (!target) scheduleOnRN(onLongPress, convertToWorld(camera, { x, y }));
       if (!target || target.kind === 'cluster') return;
-      pickUp(target);
-      scheduleOnRN(onLift);
+      startDrag(target);
+      scheduleOnRN(onDragStart);
     },
   });
 
@@ -147,7 +147,7 @@ export function useMapGestures(
     maxDistance: 3 * TOUCH_SLOP,
     onActivate: ({ x, y }) => {
       if (findTouchTarget(camera, targets, { x, y })) return;
-      takeControl();
+      startGesture();
       zoomCamera(camera, 1, { x, y });
     },
   });

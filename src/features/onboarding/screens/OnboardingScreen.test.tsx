@@ -13,7 +13,7 @@ test('location is requested only after its explanation has been accepted', async
   await pressControl('Next');
   expect(standIns.permissions.requestedKinds).toEqual([]);
 
-  await pressControl('Allow location');
+  await pressControl('Continue');
 
   expect(standIns.permissions.requestedKinds).toEqual(['location']);
 });
@@ -21,12 +21,12 @@ test('location is requested only after its explanation has been accepted', async
 test('the last page leads to Import', async () => {
   await renderFirstRun();
 
-  for (const label of ['Next', 'Allow location', 'Import a list']) await pressControl(label);
+  for (const label of ['Next', 'Continue', 'Import a file']) await pressControl(label);
 
   expect(screen.getByRole('button', { name: 'Choose a file' })).toBeOnTheScreen();
 });
 
-test('Skip ends the first run for good, at Home', async () => {
+test('Skip ends the first run permanently and opens Home', async () => {
   const { services } = await renderFirstRun();
 
   await pressControl('Skip');

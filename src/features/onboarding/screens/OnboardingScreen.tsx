@@ -71,14 +71,14 @@ export function OnboardingScreen(): ReactElement {
     if (pageIndex === LAST_PAGE_INDEX) {
       return (
         <ActionButton
-          label="Import a list"
+          label="Import a file"
           icon="tray-arrow-down"
           onPress={() => finishOnboarding('Import')}
         />
       );
     }
     if (pageIndex === LOCATION_PAGE_INDEX && canRequestLocation) {
-      return <ActionButton label="Allow location" onPress={() => void requestLocation()} />;
+      return <ActionButton label="Continue" onPress={() => void requestLocation()} />;
     }
     return <ActionButton label="Next" onPress={() => showPage(pageIndex + 1)} />;
   }

@@ -11,12 +11,13 @@ export function ResolveBlockerButton({
   readonly blocker: PermissionBlocker;
 }): ReactElement {
   const { driving, adapters } = useServices();
-  const { request } = BLOCKER_TEXTS[blocker];
-  if (request) {
+  const { permissionKind } = BLOCKER_TEXTS[blocker];
+  if (permissionKind) {
+    // App Review rejects a label such as "Allow" before a system prompt.
     return (
       <ActionButton
-        label={request.label}
-        onPress={() => void driving.requestPermission(request.kind)}
+        label="Continue"
+        onPress={() => void driving.requestPermission(permissionKind)}
       />
     );
   }

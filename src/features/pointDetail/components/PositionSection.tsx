@@ -2,14 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { Platform } from 'react-native';
-import { useDrive, useSetting } from '../../../components/hooks/useServices';
+import { useDistanceText } from '../../../components/hooks/useDistanceText';
 import { Row } from '../../../components/Row';
 import { Section } from '../../../components/Section';
 import type { Axis } from '../../../domain/forms/parseCoordinates';
 import type { PointFormValues } from '../../../domain/forms/pointForm';
-import { computeDistanceM } from '../../../domain/geo/coordinates';
 import type { Point } from '../../../domain/model/point';
-import { formatDistance } from '../../../domain/text/units';
 import { useColors } from '../../../theme/theme';
 import { splitCoordinatePair } from '../splitCoordinatePair';
 import { FormTextField } from './FormTextField';
@@ -20,10 +18,7 @@ const SIGNED_KEYBOARD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'num
 export function PositionSection({ point }: { readonly point: Point }): ReactElement {
   const colors = useColors();
   const navigation = useNavigation();
-  const units = useSetting('units');
-  const distanceText = useDrive(
-    ({ fix }) => fix && `${formatDistance(computeDistanceM(fix, point), units)} away`,
-  );
+  const distanceText = useDistanceText(point);
 
   function showOnMap(): void {
     const params = { fitPointIds: [point.id] };
@@ -36,7 +31,7 @@ export function PositionSection({ point }: { readonly point: Point }): ReactElem
       <CoordinateField axis="lon" label="Longitude" />
       <Row
         title="Show on map"
-        value={distanceText}
+        value={distanceText && `${distanceText} away`}
         icon="map-outline"
         iconColor={colors.warning}
         onPress={showOnMap}

@@ -11,24 +11,24 @@ export interface LeaveGuard {
   readonly commitAndLeave: (commit: () => boolean) => void;
 }
 
-/** Holds Back, the swipe gesture and any other removal of the screen while it has unsaved changes. */
+/** Blocks Back, the swipe gesture and any other removal of the screen while it has unsaved changes. */
 export function useLeaveGuard(hasUnsavedChanges: boolean): LeaveGuard {
   const navigation = useNavigation();
   const hasCommittedRef = useRef(false);
-  const [heldAction, setHeldAction] = useState<NavigationAction>();
+  const [pendingAction, setPendingAction] = useState<NavigationAction>();
 
   usePreventRemove(hasUnsavedChanges, ({ data: { action } }) => {
     Keyboard.dismiss();
     if (hasCommittedRef.current) navigation.dispatch(action);
-    else setHeldAction(action);
+    else setPendingAction(action);
   });
 
   return {
-    isConfirming: heldAction !== undefined,
+    isConfirming: pendingAction !== undefined,
     confirmLeave() {
-      if (heldAction) navigation.dispatch(heldAction);
+      if (pendingAction) navigation.dispatch(pendingAction);
     },
-    cancelLeave: () => setHeldAction(undefined),
+    cancelLeave: () => setPendingAction(undefined),
     commitAndLeave(commit) {
       if (hasCommittedRef.current || !commit()) return;
       hasCommittedRef.current = true;

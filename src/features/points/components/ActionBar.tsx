@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
+import { useIsNarrowScreen } from '../../../components/hooks/useIsNarrowScreen';
 import { Icon, type IconName } from '../../../components/Icon';
 import { Touchable } from '../../../components/Touchable';
 import { MIN_TARGET_SIZE, RADII, SHADOWS } from '../../../theme/metrics';
 import { useColors } from '../../../theme/theme';
-import { useIsCompact } from '../hooks/useIsCompact';
 
 export const ACTION_BAR_HEIGHT = 56;
 const MAX_INLINE_ACTION_COUNT = 3;
@@ -28,7 +28,7 @@ interface ActionBarProps {
 
 export function ActionBar({ actions, isDisabled, busyText }: ActionBarProps): ReactElement {
   const colors = useColors();
-  const isStacked = useIsCompact() || actions.length > MAX_INLINE_ACTION_COUNT;
+  const isStacked = useIsNarrowScreen() || actions.length > MAX_INLINE_ACTION_COUNT;
   const renderText = (text: string): ReactElement => (
     <AppText
       variant="button"

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { AppText } from '../../../components/AppText';
+import { useIsLibraryLoading } from '../../../components/hooks/useIsLibraryLoading';
+import { useIsNarrowScreen } from '../../../components/hooks/useIsNarrowScreen';
 import { useLibrary, useSetting } from '../../../components/hooks/useServices';
 import { PageHeader } from '../../../components/PageHeader';
 import { SquareButton } from '../../../components/SquareButton';
 import { POINT_LIMIT_BY_TIER } from '../../../domain/model/tier';
 import { formatInteger } from '../../../domain/text/format';
-import { useIsCompact } from '../hooks/useIsCompact';
 import { useOpenSheet } from '../hooks/useOpenSheet';
 import { KeepResultDialog } from './KeepResultDialog';
 import { ListMenuSheet } from './ListMenuSheet';
@@ -20,7 +21,7 @@ interface ListHeaderProps {
 
 export function ListHeader(props: ListHeaderProps): ReactElement {
   const { rowCount, isFiltered, onStartSelection } = props;
-  const isCompact = useIsCompact();
+  const isNarrowScreen = useIsNarrowScreen();
   const countText = useCountText(isFiltered ? rowCount : undefined);
   const { sheetName, openSheet, closeSheet } = useOpenSheet<'sort' | 'menu' | 'keepResult'>();
   const hasRows = rowCount > 0;
@@ -32,7 +33,7 @@ export function ListHeader(props: ListHeaderProps): ReactElement {
   );
   return (
     <PageHeader title="Points" subtitle={subtitle}>
-      {hasRows && !isCompact && (
+      {hasRows && !isNarrowScreen && (
         <SquareButton
           icon="checkbox-multiple-marked-outline"
           label="Select"
@@ -55,7 +56,7 @@ export function ListHeader(props: ListHeaderProps): ReactElement {
 }
 
 function useCountText(matchCount: number | undefined): string {
-  const isLoading = useLibrary((state) => state.status === 'loading');
+  const isLoading = useIsLibraryLoading();
   const pointCount = useLibrary((state) => state.pointCount);
   const pointLimit = POINT_LIMIT_BY_TIER[useSetting('tier')];
   if (isLoading) return 'Loading your points…';

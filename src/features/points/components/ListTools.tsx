@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AlertScopeNotice } from '../../../components/AlertScopeNotice';
-import { useSetting } from '../../../components/hooks/useServices';
+import { useAlertQuery } from '../../../components/hooks/useAlertQuery';
 import { PAGE_PADDING } from '../../../theme/metrics';
 import { QueryChips } from './QueryChips';
 
 /** The part above the first row. It scrolls away, which leaves a small screen to the rows. */
 export function ListTools(): ReactElement {
-  const isRestricted = useSetting('alertScope') === 'query';
+  const isRestricted = useAlertQuery() !== undefined;
   return (
     <>
       <QueryChips />

@@ -5,7 +5,7 @@ import { ActionButton } from '../../../components/ActionButton';
 import { EmptyState } from '../../../components/EmptyState';
 import { useDrive, useServices } from '../../../components/hooks/useServices';
 import { useTabBarInset } from '../../../components/hooks/useTabBarInset';
-import { PAGE_PADDING } from '../../../theme/metrics';
+import { DRIVING_TARGET_SIZE, PAGE_PADDING } from '../../../theme/metrics';
 
 export function NoPointsState(): ReactElement {
   const navigation = useNavigation();
@@ -22,13 +22,15 @@ export function NoPointsState(): ReactElement {
           label="Import a file"
           icon="tray-arrow-down"
           onPress={() => navigation.navigate('Import')}
+          style={styles.button}
         />
         <ActionButton
-          label="Mark my position"
+          label="Mark here"
           icon="map-marker-plus"
           variant="tonal"
           isBusy={isMarking}
           onPress={() => driving.markHere()}
+          style={styles.button}
         />
       </EmptyState>
     </ScrollView>
@@ -37,4 +39,5 @@ export function NoPointsState(): ReactElement {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingHorizontal: PAGE_PADDING },
+  button: { minHeight: DRIVING_TARGET_SIZE },
 });

@@ -1,19 +1,15 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
-import {
-  useDrive,
-  useLibrary,
-  useServices,
-  useSetting,
-} from '../../../components/hooks/useServices';
+import { useCategory } from '../../../components/hooks/useCategory';
+import { useDistanceText } from '../../../components/hooks/useDistanceText';
+import { useSetting } from '../../../components/hooks/useServices';
 import { Icon } from '../../../components/Icon';
 import { IconTile } from '../../../components/IconTile';
 import { SpeedLimitSign } from '../../../components/SpeedLimitSign';
 import { Touchable } from '../../../components/Touchable';
-import { computeDistanceM } from '../../../domain/geo/coordinates';
 import type { Point } from '../../../domain/model/point';
-import { formatDistance, formatSpeed } from '../../../domain/text/units';
+import { formatSpeed } from '../../../domain/text/units';
 import { PAGE_PADDING, RADII, SHADOWS } from '../../../theme/metrics';
 import { useColors } from '../../../theme/theme';
 
@@ -22,26 +18,23 @@ interface PointRowProps {
   /** Undefined outside selection mode. */
   readonly isSelected?: boolean;
   /** Moves the distance to the second line, which leaves the name more room. */
-  readonly isCompact: boolean;
+  readonly isNarrowScreen: boolean;
   readonly onPress: (point: Point) => void;
   readonly onLongPress: (point: Point) => void;
 }
 
 /** The distance never shares a line with text that wraps, so a fix cannot change the height. */
 export const PointRow = memo(function PointRow(props: PointRowProps): ReactElement {
-  const { point, isSelected, isCompact, onPress, onLongPress } = props;
+  const { point, isSelected, isNarrowScreen, onPress, onLongPress } = props;
   const { name, enabled, speedLimitKmh } = point;
   const colors = useColors();
-  const { library } = useServices();
   const units = useSetting('units');
-  const category = useLibrary(() => library.getCategory(point.categoryId));
-  const distanceText = useDrive(
-    ({ fix }) => fix && formatDistance(computeDistanceM(fix, point), units),
-  );
+  const category = useCategory(point.categoryId);
+  const distanceText = useDistanceText(point);
 
   const statusText = enabled && category.enabled ? undefined : 'Alerts off';
   const limitText = speedLimitKmh ? `limit ${formatSpeed(speedLimitKmh, units)}` : undefined;
-  const subtitleParts = [isCompact && distanceText, statusText, category.name];
+  const subtitleParts = [isNarrowScreen && distanceText, statusText, category.name];
   const surface = {
     backgroundColor: isSelected ? colors.accentTint : colors.card,
     borderColor: isSelected ? colors.accent : colors.card,
@@ -71,7 +64,7 @@ export const PointRow = memo(function PointRow(props: PointRowProps): ReactEleme
         </View>
       )}
       <View style={styles.texts}>
-        <AppText variant="rowTitle" numberOfLines={isCompact ? 2 : 1}>
+        <AppText variant="rowTitle" numberOfLines={isNarrowScreen ? 2 : 1}>
           {name}
         </AppText>
         <AppText variant="caption" color={isSelected ? 'text' : 'secondaryText'} numberOfLines={1}>
@@ -79,7 +72,7 @@ export const PointRow = memo(function PointRow(props: PointRowProps): ReactEleme
         </AppText>
       </View>
       {speedLimitKmh !== undefined && <SpeedLimitSign speedLimitKmh={speedLimitKmh} />}
-      {!isCompact && distanceText !== undefined && (
+      {!isNarrowScreen && distanceText !== undefined && (
         <AppText variant="button" maxFontSizeMultiplier={1.2} style={styles.distance}>
           {distanceText}
         </AppText>

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
 import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
+import { useIsNarrowScreen } from '../../../components/hooks/useIsNarrowScreen';
 import type { Point } from '../../../domain/model/point';
 import type { PointList } from '../../../services/search/pointList';
-import { useIsCompact } from '../hooks/useIsCompact';
 import type { Selection } from '../hooks/useSelection';
 import { NoMatchState } from './NoMatchState';
 import { ListTools } from './ListTools';
@@ -26,7 +26,7 @@ export function PointRows(props: PointRowsProps): ReactElement {
   const { points, query } = useStore(pointList, (state) => state.content) ?? {};
   const { ids: selectedIds, togglePoint } = selection;
   const navigation = useNavigation();
-  const isCompact = useIsCompact();
+  const isNarrowScreen = useIsNarrowScreen();
   const listRef = useRef<FlashListRef<Point>>(null);
   const [rowLimit, setRowLimit] = useState(INITIAL_ROW_LIMIT);
   const rows = useMemo(() => points?.slice(0, rowLimit), [points, rowLimit]);
@@ -44,12 +44,12 @@ export function PointRows(props: PointRowsProps): ReactElement {
       <PointRow
         point={item}
         isSelected={selectedIds?.has(item.id)}
-        isCompact={isCompact}
+        isNarrowScreen={isNarrowScreen}
         onPress={selectedIds ? togglePoint : openPoint}
         onLongPress={togglePoint}
       />
     ),
-    [isCompact, openPoint, selectedIds, togglePoint],
+    [isNarrowScreen, openPoint, selectedIds, togglePoint],
   );
 
   return (

@@ -8,7 +8,7 @@ import { MIN_TARGET_SIZE, PAGE_PADDING, RADII } from '../../../theme/metrics';
 import { useColors } from '../../../theme/theme';
 import { useOpenSheet } from '../hooks/useOpenSheet';
 import { useQueryText } from '../hooks/useQueryText';
-import { QueryFault } from './QueryFault';
+import { QueryErrorPanel } from './QueryErrorPanel';
 import { QueryHelpSheet } from './QueryHelpSheet';
 
 export function QueryBar(): ReactElement {
@@ -58,7 +58,7 @@ export function QueryBar(): ReactElement {
           />
         )}
       </View>
-      {error && <QueryFault error={error} />}
+      {error && <QueryErrorPanel error={error} />}
       {sheetName === 'help' && <QueryHelpSheet onSelect={search.setQuery} onClose={closeSheet} />}
     </View>
   );

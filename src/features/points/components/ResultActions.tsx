@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useServices, useSetting } from '../../../components/hooks/useServices';
+import { useAlertQuery } from '../../../components/hooks/useAlertQuery';
+import { useServices } from '../../../components/hooks/useServices';
 import { ActionBar, type BarAction } from './ActionBar';
 
 interface ResultActionsProps {
@@ -12,8 +13,7 @@ interface ResultActionsProps {
 export function ResultActions({ query, isDisabled }: ResultActionsProps): ReactElement {
   const navigation = useNavigation();
   const { alertScope } = useServices();
-  const isRestricted = useSetting('alertScope') === 'query';
-  const isAlertQuery = useSetting('alertQuery') === query && isRestricted;
+  const isAlertQuery = useAlertQuery() === query;
 
   const actions: BarAction[] = [
     {
@@ -30,7 +30,7 @@ export function ResultActions({ query, isDisabled }: ResultActionsProps): ReactE
     {
       icon: isAlertQuery ? 'check-circle' : 'bell-check',
       title: isAlertQuery ? 'Alerting these' : 'Alert only these',
-      // Not a toggle, so that a double tap cannot undo itself. The notice lifts the restriction.
+      // Not a toggle, so that a double tap cannot undo itself. The notice clears the restriction.
       onPress: () => {
         if (!isAlertQuery) alertScope.restrictToQuery(query);
       },

@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
 interface OpenSheet<TName> {
@@ -11,10 +11,9 @@ interface OpenSheet<TName> {
 /** Tracks which one of a component's sheets is open. */
 export function useOpenSheet<TName extends string>(): OpenSheet<TName> {
   const [sheetName, setSheetName] = useState<TName>();
-  const closeSheet = useCallback(() => setSheetName(undefined), []);
   function openSheet(name: TName): void {
     Keyboard.dismiss();
     setSheetName(name);
   }
-  return { sheetName, openSheet, closeSheet };
+  return { sheetName, openSheet, closeSheet: () => setSheetName(undefined) };
 }

@@ -1,9 +1,9 @@
 import { useStore } from 'zustand';
 import { useServices, useSetting } from '../../../components/hooks/useServices';
 
-/** The text in the query bar: the faulty query while there is one, else the query in force. */
+/** The text in the query bar: the invalid query while there is one, else the active query. */
 export function useQueryText(): string {
-  const faultyQuery = useStore(useServices().search, (state) => state.error?.query);
+  const invalidQuery = useStore(useServices().search, (state) => state.error?.query);
   const lastQuery = useSetting('lastQuery');
-  return faultyQuery ?? lastQuery ?? '';
+  return invalidQuery ?? lastQuery ?? '';
 }

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/AppText';
-import { useServices, useSetting } from '../../../components/hooks/useServices';
+import { useAlertQuery } from '../../../components/hooks/useAlertQuery';
+import { useServices } from '../../../components/hooks/useServices';
 import { Icon } from '../../../components/Icon';
 import { Touchable } from '../../../components/Touchable';
 import { RADII } from '../../../theme/metrics';
@@ -11,7 +12,7 @@ import { useColors } from '../../../theme/theme';
 export function AlertAllButton({ size }: { readonly size: number }): ReactElement | null {
   const colors = useColors();
   const { alertScope } = useServices();
-  if (useSetting('alertScope') !== 'query') return null;
+  if (useAlertQuery() === undefined) return null;
   return (
     <Touchable
       label="Alert all"

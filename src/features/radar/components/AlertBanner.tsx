@@ -23,9 +23,9 @@ interface AlertBannerProps {
 export function AlertBanner({ alert, children }: AlertBannerProps): ReactElement {
   const { point, category, distanceM, otherCount } = alert;
   const colors = useColors();
-  const isCompact = useIsShortScreen();
+  const isShortScreen = useIsShortScreen();
   const { value, unit } = measureDistance(distanceM, useSetting('units'));
-  const minHeight = isCompact ? BANNER_HEIGHTS.compact : BANNER_HEIGHTS.regular;
+  const minHeight = isShortScreen ? BANNER_HEIGHTS.compact : BANNER_HEIGHTS.regular;
   return (
     <LinearGradient
       testID="alert-banner"
@@ -37,11 +37,11 @@ export function AlertBanner({ alert, children }: AlertBannerProps): ReactElement
       <View
         style={[
           styles.iconDisc,
-          isCompact && styles.compactIconDisc,
+          isShortScreen && styles.compactIconDisc,
           { backgroundColor: applyOpacity(colors.onColor, 0.2) },
         ]}
       >
-        <Icon name={category.icon} size={isCompact ? 20 : 26} color={colors.onColor} />
+        <Icon name={category.icon} size={isShortScreen ? 20 : 26} color={colors.onColor} />
       </View>
       <View style={styles.texts}>
         <AppText
@@ -54,7 +54,7 @@ export function AlertBanner({ alert, children }: AlertBannerProps): ReactElement
           {point.name}
         </AppText>
         <View style={styles.distance}>
-          <AppText variant={isCompact ? 'readout' : 'hero'} color="onColor">
+          <AppText variant={isShortScreen ? 'readout' : 'hero'} color="onColor">
             {value}
           </AppText>
           <AppText variant="sectionTitle" color="onColor" maxFontSizeMultiplier={1.2}>
@@ -70,7 +70,7 @@ export function AlertBanner({ alert, children }: AlertBannerProps): ReactElement
         </View>
       </View>
       {point.speedLimitKmh !== undefined && (
-        <SpeedLimitSign speedLimitKmh={point.speedLimitKmh} size={isCompact ? 52 : 66} hasRim />
+        <SpeedLimitSign speedLimitKmh={point.speedLimitKmh} size={isShortScreen ? 52 : 66} hasRim />
       )}
       {children}
     </LinearGradient>

@@ -1,6 +1,6 @@
 import { Circle, Group, Line, Path, RadialGradient, vec } from '@shopify/react-native-skia';
 import type { ReactElement } from 'react';
-import { RADIANS_PER_DEGREE } from '../../../domain/geo/coordinates';
+import { createConePath } from '../../../components/conePath';
 import { applyOpacity, DARK_COLORS } from '../../../theme/colors';
 
 const RING_FRACTIONS = [0.25, 0.5, 0.75, 1];
@@ -14,9 +14,7 @@ interface RadarBackdropProps {
 
 /** Range rings, axes and the smart-alert cone, around the canvas origin. */
 export function RadarBackdrop({ radius, coneDeg }: RadarBackdropProps): ReactElement {
-  const edgeX = radius * Math.sin(coneDeg * RADIANS_PER_DEGREE);
-  const edgeY = -radius * Math.cos(coneDeg * RADIANS_PER_DEGREE);
-  const conePath = `M 0 0 L ${-edgeX} ${edgeY} A ${radius} ${radius} 0 0 1 ${edgeX} ${edgeY} Z`;
+  const conePath = createConePath(radius, coneDeg);
   return (
     <Group>
       <Circle cx={0} cy={0} r={radius} color={DARK_COLORS.fill} />

@@ -4,6 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '../../../components/ActionButton';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
+import { useAlertQuery } from '../../../components/hooks/useAlertQuery';
+import { useIsLibraryLoading } from '../../../components/hooks/useIsLibraryLoading';
 import { useIsShortScreen } from '../../../components/hooks/useIsShortScreen';
 import {
   useDrive,
@@ -40,19 +42,19 @@ export function RadarStatus(): ReactElement {
 
 function StatusCard(): ReactElement {
   const colors = useColors();
-  const isCompact = useIsShortScreen();
+  const isShortScreen = useIsShortScreen();
   const { icon, tone, title, message, messageLineLimit, action } = useStatus();
   return (
     <Card
       style={[
         styles.card,
-        { minHeight: isCompact ? BANNER_HEIGHTS.compact : BANNER_HEIGHTS.regular },
+        { minHeight: isShortScreen ? BANNER_HEIGHTS.compact : BANNER_HEIGHTS.regular },
       ]}
     >
-      <IconTile icon={icon} color={colors[tone]} size={isCompact ? 38 : 48} />
+      <IconTile icon={icon} color={colors[tone]} size={isShortScreen ? 38 : 48} />
       <View style={styles.texts}>
         <AppText
-          variant={isCompact ? 'rowTitle' : 'sectionTitle'}
+          variant={isShortScreen ? 'rowTitle' : 'sectionTitle'}
           role="heading"
           maxFontSizeMultiplier={1.3}
         >
@@ -76,12 +78,11 @@ function StatusCard(): ReactElement {
 function useStatus(): Status {
   const navigation = useNavigation();
   const { driving } = useServices();
-  const isRestricted = useSetting('alertScope') === 'query';
-  const alertQuery = useSetting('alertQuery') ?? '';
+  const alertQuery = useAlertQuery();
   const stopMessage = useDrive((state) => state.backgroundStopMessage);
   const units = useSetting('units');
   const minSpeedKmh = useSetting('minSpeedKmh');
-  const isLoading = useLibrary((state) => state.status === 'loading');
+  const isLoading = useIsLibraryLoading();
   const pointCount = useLibrary((state) => state.pointCount);
   const gpsStatus = useDrive((state) => state.gpsStatus);
   const isMuted = useDrive((state) => state.isMuted);
@@ -146,7 +147,7 @@ function useStatus(): Status {
       message: 'They still show on the screen.',
     };
   }
-  if (isRestricted) {
+  if (alertQuery !== undefined) {
     return {
       icon: 'filter-check',
       tone: 'warning',

@@ -28,7 +28,7 @@ export function RadarScreen(): ReactElement {
   return (
     <ThemeContext value={DARK_THEME}>
       <View style={[styles.screen, { paddingTop: insets.top + 12, paddingBottom: tabBarInset }]}>
-        {/* A hidden tab stays mounted; without this condition it would render on every fix. */}
+        {/* A hidden tab stays mounted; without this condition it would animate on every fix. */}
         {isFocused && (blocker ? <LocationExplainer blocker={blocker} /> : <RadarContent />)}
       </View>
     </ThemeContext>

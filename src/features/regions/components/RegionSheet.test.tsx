@@ -26,7 +26,15 @@ test('before a search, the country with the most points comes first', async () =
   expect(firstRow).toHaveAccessibleName('Germany, 2 points');
 });
 
-test('a result shows its country and its point count, and inserts its box', async () => {
+test('a result shows its country and its point count', async () => {
+  await openRegionSheet();
+
+  await setFieldText(SEARCH_LABEL, 'bavaria');
+
+  expect(await screen.findByRole('button', { name: 'Bayern, Germany, 1 point' })).toBeOnTheScreen();
+});
+
+test('choosing a result inserts its bounding box into the query', async () => {
   await openRegionSheet();
 
   await setFieldText(SEARCH_LABEL, 'bavaria');

@@ -6,6 +6,7 @@ import appIcon from '../../../../assets/images/icon.png';
 import { ActionButton } from '../../../components/ActionButton';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
+import { useIsLibraryLoading } from '../../../components/hooks/useIsLibraryLoading';
 import { useLibrary, useServices, useSetting } from '../../../components/hooks/useServices';
 import { POINT_LIMIT_BY_TIER } from '../../../domain/model/tier';
 import { formatCount, formatInteger } from '../../../domain/text/format';
@@ -15,6 +16,7 @@ export function TierCard(): ReactElement {
   const tier = useSetting('tier');
   const pointCount = useLibrary((state) => state.pointCount);
   const usage = `${formatInteger(pointCount)} of ${formatCount(POINT_LIMIT_BY_TIER[tier], 'point')}`;
+  const isLoading = useIsLibraryLoading();
   const isFull = tier === 'full';
   const hasStorageProblem = useStore(
     useServices().storage,
@@ -29,7 +31,7 @@ export function TierCard(): ReactElement {
         <View style={styles.texts}>
           <AppText variant="sectionTitle">{isFull ? 'Full version' : 'Free version'}</AppText>
           <AppText variant="caption" color="secondaryText">
-            {usage}
+            {isLoading ? 'Loading your points…' : usage}
           </AppText>
           <AppText variant="caption" color={isSaved ? 'successText' : 'warningText'}>
             {isSaved ? 'Saved on this phone' : unsavedText}

@@ -10,6 +10,15 @@ async function openSettings(adapters?: Partial<PlatformAdapters>): ReturnType<ty
   return context;
 }
 
+test('the tier card shows no point count while the library loads', async () => {
+  const { services } = await openSettings();
+
+  await act(() => services.library.setStatus('loading'));
+
+  expect(screen.getByText('Loading your points…')).toBeOnTheScreen();
+  expect(screen.queryByText('0 of 500 points')).toBeNull();
+});
+
 test('the slider sets the minimum speed', async () => {
   const { services } = await openSettings();
 

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useCallback, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { BackHandler } from 'react-native';
 import { useStore } from 'zustand';
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
@@ -12,8 +12,7 @@ export function ExitGuard(): ReactElement | null {
   const isFocused = useIsFocused();
   const warning = useExitWarning();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
-  const openDialog = useCallback(() => setIsDialogOpen(true), []);
-  useBackHandler(isFocused && warning !== undefined && !isDialogOpen, openDialog);
+  useBackHandler(isFocused && warning !== undefined && !isDialogOpen, () => setIsDialogOpen(true));
 
   if (isDialogOpen && warning === undefined) setIsDialogOpen(false);
   if (!isDialogOpen || warning === undefined) return null;

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { ActionButton } from '../../../components/ActionButton';
+import { useIsLibraryLoading } from '../../../components/hooks/useIsLibraryLoading';
 import { useLibrary, useServices } from '../../../components/hooks/useServices';
 import { Row } from '../../../components/Row';
 import { Section } from '../../../components/Section';
@@ -16,7 +17,7 @@ import { UpgradeHero } from './UpgradeHero';
 export function FullTierSummary(): ReactElement {
   const colors = useColors();
   const navigation = useNavigation();
-  const isLoading = useLibrary((state) => state.status === 'loading');
+  const isLoading = useIsLibraryLoading();
   const pointCount = useLibrary((state) => state.pointCount);
   const isSaving = useStore(useServices().storage, (state) => !state.libraryProblem);
 

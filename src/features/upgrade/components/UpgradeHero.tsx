@@ -33,7 +33,7 @@ export function UpgradeHero({ icon, title, message }: UpgradeHeroProps): ReactEl
     backgroundColor: applyOpacity(onColor, 0.02),
   };
   return (
-    <LinearGradient colors={[GRADIENTS.accent[0], GRADIENTS.accent[1]]} style={styles.hero}>
+    <LinearGradient colors={GRADIENTS.accent} style={styles.hero}>
       <View style={styles.illustration} aria-hidden>
         {RING_DIAMETERS.map((diameter) => (
           <View

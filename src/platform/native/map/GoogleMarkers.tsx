@@ -1,11 +1,12 @@
 import { memo, useEffect, useMemo, useState, type ReactElement } from 'react';
 import { Circle, Marker, type LatLng, type MapMarkerProps } from 'react-native-maps';
-import { useServices } from '../../../components/hooks/useServices';
+import { useCategory } from '../../../components/hooks/useCategory';
+import { useDrive, useServices } from '../../../components/hooks/useServices';
 import { useStableCallback } from '../../../components/hooks/useStableCallback';
 import { ClusterBubble } from '../../../components/map/ClusterBubble';
 import { getRadiusPaint } from '../../../components/map/mapPaint';
-import { PointPin, usePointCategory } from '../../../components/map/PointPin';
-import { PositionPuck, useVisibleFix } from '../../../components/map/PositionPuck';
+import { PointPin } from '../../../components/map/PointPin';
+import { PositionPuck } from '../../../components/map/PositionPuck';
 import type { Point } from '../../../domain/model/point';
 import { formatCount } from '../../../domain/text/format';
 import { useColors } from '../../../theme/theme';
@@ -40,7 +41,7 @@ interface PointMarkerProps {
 export const GooglePointMarker = memo(
   function GooglePointMarker(props: PointMarkerProps): ReactElement {
     const { point, coordinate, isSelected, events } = props;
-    const category = usePointCategory(point);
+    const category = useCategory(point.categoryId);
     // A drag moves the native marker and not its prop, so a refused move needs a remount.
     const [refusalCount, setRefusalCount] = useState(0);
     const appearance = [category.color, category.icon, category.enabled, point.enabled];
@@ -102,7 +103,7 @@ export function GoogleSelection({
   point,
   events,
 }: Pick<PointMarkerProps, 'point' | 'events'>): ReactElement {
-  const { color, radiusM } = usePointCategory(point);
+  const { color, radiusM } = useCategory(point.categoryId);
   const coordinate = convertToLatLng(point);
   return (
     <>
@@ -119,12 +120,8 @@ export function GoogleSelection({
 }
 
 /** Reads the fix itself, so that a fix re-renders no other child of the map. */
-export function GooglePositionMarker({
-  isActive,
-}: {
-  readonly isActive: boolean;
-}): ReactElement | null {
-  const fix = useVisibleFix(isActive);
+export function GooglePositionMarker(): ReactElement | null {
+  const fix = useDrive((state) => state.fix);
   const { accent } = useColors();
   if (!fix) return null;
   const hasHeading = fix.headingDeg !== undefined;

@@ -109,12 +109,12 @@ export function GoogleSurface(
  * one first child, which no such index refers to.
  */
 function useMapChildren(props: MapSurfaceProps): ReactElement[] {
-  const { markers, selectedPoint, isActive, events } = props;
+  const { markers, selectedPoint, events } = props;
   return useMemo(
     () => [
       <Fragment key="unclustered">
         <GoogleTileLayer />
-        <GooglePositionMarker isActive={isActive} />
+        <GooglePositionMarker />
         {selectedPoint && (
           <GoogleSelection key={selectedPoint.id} point={selectedPoint} events={events} />
         )}
@@ -137,7 +137,7 @@ function useMapChildren(props: MapSurfaceProps): ReactElement[] {
         />
       )),
     ],
-    [events, isActive, markers, selectedPoint],
+    [events, markers, selectedPoint],
   );
 }
 

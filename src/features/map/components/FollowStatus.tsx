@@ -12,7 +12,7 @@ import { MapBanner } from './MapBanner';
 import { MAX_MAP_FONT_SCALE } from './mapMetrics';
 
 /** Says why the map cannot follow the user yet. Renders nothing once there is a position. */
-export function LocationNotice({ onClose }: { readonly onClose: () => void }): ReactElement | null {
+export function FollowStatus({ onClose }: { readonly onClose: () => void }): ReactElement | null {
   const blocker = useLocationBlocker();
   const hasFix = useDrive(({ fix }) => fix !== undefined);
   if (!blocker) {

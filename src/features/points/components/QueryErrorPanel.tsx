@@ -1,19 +1,18 @@
 import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, Text, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
-import { useDrive } from '../../../components/hooks/useServices';
-import { findLocationBlocker } from '../../../domain/model/permissions';
 import { MissingFixError, type QueryError } from '../../../domain/query/QueryError';
 import { useColors } from '../../../theme/theme';
+import { useLocationBlocker } from '../../permissions/hooks/useLocationBlocker';
 
-/** How many characters the excerpt shows before the fault, so that the fault fits on its line. */
+/** How many characters the excerpt shows before the error, so that the error fits on its line. */
 const CONTEXT_LENGTH = 20;
 /** Marks the gap where something is missing. */
 const GAP_MARKER = '\u00a0?\u00a0';
 const MAX_FONT_SCALE = 1.4;
 
-/** The message of a faulty query, and an excerpt of the query with the fault marked. */
-export function QueryFault({ error }: { readonly error: QueryError }): ReactElement {
+/** The message of an invalid query, and an excerpt of the query with the error marked. */
+export function QueryErrorPanel({ error }: { readonly error: QueryError }): ReactElement {
   const colors = useColors();
   const { message } = error;
   useEffect(() => {
@@ -21,7 +20,7 @@ export function QueryFault({ error }: { readonly error: QueryError }): ReactElem
   }, [message]);
 
   return (
-    <View style={[styles.fault, { backgroundColor: colors.dangerTint }]}>
+    <View style={[styles.panel, { backgroundColor: colors.dangerTint }]}>
       {!(error instanceof MissingFixError) && <QueryExcerpt error={error} />}
       <AppText
         variant="caption"
@@ -39,15 +38,15 @@ export function QueryFault({ error }: { readonly error: QueryError }): ReactElem
 function QueryExcerpt({ error: { query, span } }: { readonly error: QueryError }): ReactElement {
   const colors = useColors();
   const precedingCharacters = Array.from(query.slice(0, span.start));
-  const faultyText = query.slice(span.start, span.end);
+  const invalidText = query.slice(span.start, span.end);
   const markStyle = { color: colors.card, backgroundColor: colors.danger };
   return (
     <AppText aria-hidden numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE}>
       {precedingCharacters.length > CONTEXT_LENGTH && '…'}
       {precedingCharacters.slice(-CONTEXT_LENGTH).join('')}
-      {faultyText === '' && ' '}
-      <Text testID="query-fault-mark" style={[styles.mark, markStyle]}>
-        {faultyText || GAP_MARKER}
+      {invalidText === '' && ' '}
+      <Text testID="query-error-mark" style={[styles.mark, markStyle]}>
+        {invalidText || GAP_MARKER}
       </Text>
       {query.slice(span.end)}
     </AppText>
@@ -55,9 +54,7 @@ function QueryExcerpt({ error: { query, span } }: { readonly error: QueryError }
 }
 
 function MissingFixAdvice(): ReactElement {
-  const isBlocked = useDrive(({ permissions }) =>
-    Boolean(permissions && findLocationBlocker(permissions)),
-  );
+  const isBlocked = useLocationBlocker() !== undefined;
   return (
     <AppText variant="caption" maxFontSizeMultiplier={MAX_FONT_SCALE}>
       {isBlocked
@@ -68,6 +65,6 @@ function MissingFixAdvice(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  fault: { gap: 2, paddingHorizontal: 14, paddingVertical: 8 },
+  panel: { gap: 2, paddingHorizontal: 14, paddingVertical: 8 },
   mark: { fontWeight: '700' },
 });

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { RADII } from '../theme/metrics';
-import { ActionButton } from './ActionButton';
-import { FloatingCard } from './FloatingCard';
-import { useHistoryLabels } from './hooks/useHistoryLabels';
-import { useServices } from './hooks/useServices';
-import { SquareButton } from './SquareButton';
+import { RADII } from '../../../theme/metrics';
+import { ActionButton } from '../../../components/ActionButton';
+import { FloatingCard } from '../../../components/FloatingCard';
+import { useHistoryLabels } from '../../../components/hooks/useHistoryLabels';
+import { useServices } from '../../../components/hooks/useServices';
+import { SquareButton } from '../../../components/SquareButton';
 
 /** Undo, which names its change, and Redo. Renders nothing while there is no history. */
 export function UndoRedoBar(): ReactElement | null {

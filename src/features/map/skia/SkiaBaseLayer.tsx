@@ -12,13 +12,13 @@ import { ThemeContext } from '../../../theme/theme';
 import { getLiveWorldSize, locateMarker, projectPosition, type LiveCamera } from './liveCamera';
 import { SkiaTile } from './SkiaTile';
 
-interface SkiaGroundProps {
+interface SkiaBaseLayerProps {
   readonly camera: LiveCamera;
   readonly selectedPoint?: Point;
 }
 
 /** The tiles and the alert radius. Skia's renderer has no React context, so its children get props. */
-export const SkiaGround = memo(function SkiaGround(props: SkiaGroundProps): ReactElement {
+export const SkiaBaseLayer = memo(function SkiaBaseLayer(props: SkiaBaseLayerProps): ReactElement {
   const { camera, selectedPoint } = props;
   const { library, tiles: tileService } = useServices();
   const { isDark } = useContext(ThemeContext);

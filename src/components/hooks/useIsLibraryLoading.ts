@@ -1,0 +1,5 @@
+import { useLibrary } from './useServices';
+
+export function useIsLibraryLoading(): boolean {
+  return useLibrary(({ status }) => status === 'loading');
+}
