@@ -1,7 +1,8 @@
 import { defineConfig } from '@playwright/test';
 import { getChromiumOptions } from './scripts/chromium';
 
-const PREVIEW_PORT = 8081;
+/** Not 8081, where the Metro server of another project may be running. */
+const PREVIEW_PORT = 8099;
 const baseURL = `http://localhost:${PREVIEW_PORT}`;
 
 export default defineConfig({

@@ -15,7 +15,7 @@
       </p>
       <nav>
         <a href="#start">Your first alert <span>2</span></a>
-        <a href="#import">Import a list <span>3</span></a>
+        <a href="#import">Import a file <span>3</span></a>
         <a href="#radar">The radar <span>4</span></a>
         <a href="#background">With the screen locked <span>5</span></a>
         <a href="#categories">Choose how you are warned <span>6</span></a>
@@ -54,7 +54,7 @@
     </section>
 
     <section id="import">
-      <h2>Import a list</h2>
+      <h2>Import a file</h2>
       <div class="figure">
         <img src="../images/import.png" alt="The preview of an import" />
         <div>

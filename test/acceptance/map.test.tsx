@@ -73,7 +73,7 @@ async function offerFix({ standIns }: TestContext, lat: number, lon: number): Pr
   });
 }
 
-it('acceptance check 10: Undo returns a dragged marker to its original coordinates', async () => {
+test('acceptance check 10: Undo returns a dragged marker to its original coordinates', async () => {
   const { services } = await startOnGoogleMap([DELFT]);
   expect(screen.getByLabelText(DELFT.name)).toHaveProp('draggable', true);
   await fireEvent(
@@ -97,7 +97,7 @@ it('acceptance check 10: Undo returns a dragged marker to its original coordinat
 });
 
 describe('the Google surface', () => {
-  it('draws tiles from local files and no map of its own', async () => {
+  test('draws tiles from local files and no map of its own', async () => {
     await startOnGoogleMap([DELFT]);
     expect(screen.getByTestId('google-map').props).toMatchObject({
       provider: 'google',
@@ -108,21 +108,21 @@ describe('the Google surface', () => {
     );
   });
 
-  it('remounts its tile layer once new tiles are on disk', async () => {
+  test('remounts its tile layer once new tiles are on disk', async () => {
     const context = await startOnGoogleMap([DELFT]);
     await advanceClock(context, 150);
     await advanceClock(context, 1000);
     expect(screen.getByTestId('google-tiles')).toHaveProp('zIndex', 1);
   });
 
-  it('adds a point on a long press and opens its sheet', async () => {
+  test('adds a point on a long press and opens its sheet', async () => {
     const { services } = await startOnGoogleMap([]);
     await fireEvent(screen.getByTestId('google-map'), 'longPress', createCoordinateEvent(30, 10));
     expect(services.library.getPoints()).toMatchObject([{ lat: 30, lon: 10 }]);
     expect(screen.getByRole('heading', { name: 'New point' })).toBeOnTheScreen();
   });
 
-  it('shows the category, distance, limit and radius of a pressed point', async () => {
+  test('shows the category, distance, limit and radius of a pressed point', async () => {
     const context = await startOnGoogleMap([DELFT]);
     await offerFix(context, DELFT.lat - 0.004, DELFT.lon);
     await fireEvent.press(screen.getByLabelText(DELFT.name));
@@ -131,7 +131,7 @@ describe('the Google surface', () => {
     expect(screen.getByTestId('alert-radius')).toHaveProp('radius', 500);
   });
 
-  it('deletes the second of two points at one position', async () => {
+  test('deletes the second of two points at one position', async () => {
     const { services } = await startOnGoogleMap([DELFT, { ...DELFT, name: 'Twin' }]);
     await fireEvent.press(screen.getByTestId('cluster-marker'));
     await pressControl('Next point here');
@@ -139,7 +139,7 @@ describe('the Google surface', () => {
     expect(services.library.getPoints()).toMatchObject([DELFT]);
   });
 
-  it('remounts a marker whose move is refused', async () => {
+  test('remounts a marker whose move is refused', async () => {
     const { services } = await startOnGoogleMap([DELFT]);
     jest.spyOn(services.library, 'apply').mockReturnValue('conflict');
     clearMapLog();
@@ -147,14 +147,14 @@ describe('the Google surface', () => {
     expect(mapLog.mountedMarkers).toEqual([DELFT.name]);
   });
 
-  it('follows the position and shows its heading', async () => {
+  test('follows the position and shows its heading', async () => {
     const context = await startOnGoogleMap([]);
     await offerFix(context, 52, 4);
     expect(mapLog.cameraMoves.pop()).toEqual({ center: { latitude: 52, longitude: 4 }, zoom: 14 });
     expect(screen.getByTestId('position-marker')).toHaveProp('rotation', 90);
   });
 
-  it('gives way to the Skia surface when it never becomes ready', async () => {
+  test('gives way to the Skia surface when it never becomes ready', async () => {
     const context = await renderAppWithMap([DELFT]);
     await openTab('Map');
     await screen.findByTestId('google-map');
@@ -163,7 +163,7 @@ describe('the Google surface', () => {
     expect(screen.getByRole('button', { name: `${DELFT.name}, Uncategorised` })).toBeOnTheScreen();
   });
 
-  it('gives way to the Skia surface when its module fails to load', async () => {
+  test('gives way to the Skia surface when its module fails to load', async () => {
     await renderAppWithMap([], () => Promise.reject(new Error('Native module is missing')));
     await openTab('Map');
     expect(await screen.findByTestId('skia-map')).toBeOnTheScreen();
@@ -173,7 +173,7 @@ describe('the Google surface', () => {
 describe('with 100,000 points', () => {
   const cameras = generateCameras(99_999);
 
-  it('mounts at most 300 markers at any zoom', async () => {
+  test('mounts at most 300 markers at any zoom', async () => {
     await startOnGoogleMap(cameras);
     for (const zoom of [2, 5, 8, 11, 13, 15, 17]) {
       await moveMap({ lat: PARIS.lat + 0.009, lon: PARIS.lon, zoom });
@@ -182,7 +182,7 @@ describe('with 100,000 points', () => {
     }
   });
 
-  it('renders only the position marker for a fix', async () => {
+  test('renders only the position marker for a fix', async () => {
     const context = await startOnGoogleMap(cameras);
     await offerFix(context, PARIS.lat, PARIS.lon);
     await advanceClock(context, 1000);
@@ -191,7 +191,7 @@ describe('with 100,000 points', () => {
     expect(mapLog.renderedMarkers).toEqual(['My position']);
   });
 
-  it('renders only the edited marker for a single edit', async () => {
+  test('renders only the edited marker for a single edit', async () => {
     const { services } = await startOnGoogleMap([...cameras, { ...PARIS, name: 'Louvre' }]);
     await moveMap({ ...PARIS, zoom: 14 });
     const lastPoint = services.library.getPoints().slice(-1);
@@ -204,7 +204,7 @@ describe('with 100,000 points', () => {
 });
 
 describe('the screen', () => {
-  it('shows and fits the result of the list', async () => {
+  test('shows and fits the result of the list', async () => {
     const { services } = await renderAppWithMap([DELFT, LYON]);
     await openTab('List');
     await act(async () => {
@@ -218,7 +218,7 @@ describe('the screen', () => {
     expect(mapLog.cameraMoves.pop()?.center?.latitude).toBeCloseTo(LYON.lat);
   });
 
-  it('shows markers and the banner offline without cached tiles', async () => {
+  test('shows markers and the banner offline without cached tiles', async () => {
     const { standIns } = await renderAppWithMap([DELFT]);
     await act(() => standIns.network.setOnline(false));
     await openGoogleMap();
@@ -226,7 +226,7 @@ describe('the screen', () => {
     expect(screen.getByLabelText(DELFT.name)).toBeOnTheScreen();
   });
 
-  it('works with location denied, and offers Settings when asked to follow', async () => {
+  test('works with location denied, and offers Settings when asked to follow', async () => {
     const { standIns } = await renderAppWithMap([DELFT]);
     await act(async () => {
       standIns.permissions.setStatus({ location: 'denied' });
@@ -239,7 +239,7 @@ describe('the screen', () => {
     expect(standIns.permissions.openedSettingsPages).toEqual(['app']);
   });
 
-  it('requests no tile before it opens or while it is hidden', async () => {
+  test('requests no tile before it opens or while it is hidden', async () => {
     const context = await renderAppWithMap([DELFT]);
     const { requestedTiles } = context.standIns.map.tileSource;
     expect(requestedTiles).toEqual([]);

@@ -44,18 +44,18 @@ function isVisible(position: Coordinates): boolean {
 }
 
 describe('the camera', () => {
-  it('opens on all points without a fix', () => {
+  test('opens on all points without a fix', () => {
     openMap([DELFT, LYON]);
     expect([DELFT, LYON].map(isVisible)).toEqual([true, true]);
   });
 
-  it('opens on the fix when there is one', () => {
+  test('opens on the fix when there is one', () => {
     offerFix(DELFT);
     openMap([LYON]);
     expect(session.getState().cameraTarget).toEqual({ lat: 52.01, lon: 4.36, zoom: 14 });
   });
 
-  it('fits the points once they have loaded', () => {
+  test('fits the points once they have loaded', () => {
     addPoints(services, [LYON]);
     services.library.setStatus('loading');
     session = createMapSession(services, { width: 390, height: 844 });
@@ -64,7 +64,7 @@ describe('the camera', () => {
     expect(session.getState().cameraTarget.lat).toBeCloseTo(LYON.lat);
   });
 
-  it('follows fixes at the zoom that the user chose', () => {
+  test('follows fixes at the zoom that the user chose', () => {
     openMap();
     offerFix(DELFT);
     session.camera.zoomBy(-2);
@@ -72,7 +72,7 @@ describe('the camera', () => {
     expect(session.getState().cameraTarget).toEqual({ lat: 52.0102, lon: 4.36, zoom: 12 });
   });
 
-  it('stops following after a gesture', () => {
+  test('stops following after a gesture', () => {
     openMap();
     offerFix(DELFT);
     session.surfaceEvents.onGestureStart();
@@ -80,14 +80,14 @@ describe('the camera', () => {
     expect(session.getState().cameraTarget.lat).toBe(DELFT.lat);
   });
 
-  it('fits a selection across the antimeridian', () => {
+  test('fits a selection across the antimeridian', () => {
     const ids = openMap([{ lat: -17, lon: 179.5 }, { lat: -17, lon: -179.7 }, DELFT]);
     session.showPoints(ids.slice(0, 2));
     expect(session.getState().cameraTarget.lon).toBeCloseTo(179.9);
     expect(listMarkerNames()).toHaveLength(2);
   });
 
-  it('moves a selected point out from under the sheet', () => {
+  test('moves a selected point out from under the sheet', () => {
     const [, lyonId = ''] = openMap([DELFT, LYON]);
     session.surfaceEvents.onPointPress(lyonId);
     expect(getScreenY(session.getState().viewport, LYON.lat)).toBeLessThan(844 / 2);
@@ -95,7 +95,7 @@ describe('the camera', () => {
 });
 
 describe('the markers', () => {
-  it('are restricted to the search result by "Show filtered"', async () => {
+  test('are restricted to the search result by "Show filtered"', async () => {
     openMap([DELFT, LYON]);
     services.search.setQuery('lat > 50');
     await flushPromises();
@@ -103,7 +103,7 @@ describe('the markers', () => {
     expect(listMarkerNames()).toEqual(['Delft']);
   });
 
-  it('follow an edit while they are filtered', async () => {
+  test('follow an edit while they are filtered', async () => {
     const [, lyonId = ''] = openMap([DELFT, LYON]);
     services.search.setQuery('lat > 50');
     session.setFiltered(true);
@@ -112,7 +112,7 @@ describe('the markers', () => {
     expect(listMarkerNames()).toEqual(['Delft', 'Lyon']);
   });
 
-  it('keep their identity through a fix that pans the map a little', () => {
+  test('keep their identity through a fix that pans the map a little', () => {
     openMap([DELFT]);
     offerFix(DELFT);
     const { markers } = session.getState();
@@ -121,7 +121,7 @@ describe('the markers', () => {
   });
 });
 
-it('does no work while it is inactive', () => {
+test('does no work while it is inactive', () => {
   openMap([DELFT]);
   deactivate();
   const state = session.getState();
@@ -131,13 +131,13 @@ it('does no work while it is inactive', () => {
 });
 
 describe('a press on a cluster', () => {
-  it('zooms in on its points', () => {
+  test('zooms in on its points', () => {
     openMap([DELFT, { ...DELFT, lat: 52.02 }, LYON]);
     session.surfaceEvents.onClusterPress(services.library.getPoints().slice(0, 2));
     expect(session.getState().cameraTarget.zoom).toBe(15);
   });
 
-  it('reaches each point when they share one position', () => {
+  test('reaches each point when they share one position', () => {
     openMap(['A', 'B', 'C'].map((name) => ({ ...DELFT, name })));
     session.surfaceEvents.onClusterPress(services.library.getPoints());
     const names = Array.from({ length: 4 }, () => {
@@ -150,7 +150,7 @@ describe('a press on a cluster', () => {
 });
 
 describe('editing', () => {
-  it('adds and selects a point on a long press', () => {
+  test('adds and selects a point on a long press', () => {
     openMap();
     session.surfaceEvents.onLongPress({ lat: 52.123456789, lon: 4.5 });
     expect(session.getState().selectedPoint).toMatchObject({
@@ -160,20 +160,20 @@ describe('editing', () => {
     });
   });
 
-  it('says why a point is refused at the tier limit', () => {
+  test('says why a point is refused at the tier limit', () => {
     openMap(Array.from({ length: 500 }, () => DELFT));
     session.surfaceEvents.onLongPress(LYON);
     expect(services.snackbar.getState().message?.text).toBe('The free version holds 500 points.');
   });
 
-  it('closes the sheet when an undo removes its point', () => {
+  test('closes the sheet when an undo removes its point', () => {
     openMap();
     session.surfaceEvents.onLongPress(LYON);
     services.changes.undo();
     expect(session.getState().selection).toBeUndefined();
   });
 
-  it('deletes one of several points at a position on a double tap of Delete', () => {
+  test('deletes one of several points at a position on a double tap of Delete', () => {
     openMap([DELFT, DELFT]);
     session.surfaceEvents.onClusterPress(services.library.getPoints());
     session.editor.deleteSelectedPoint();
@@ -181,7 +181,7 @@ describe('editing', () => {
     expect(services.library.getState().pointCount).toBe(1);
   });
 
-  it('refuses to move a point that no longer exists', () => {
+  test('refuses to move a point that no longer exists', () => {
     const [pointId = ''] = openMap([DELFT]);
     services.pointEditor.delete(services.library.getPoints());
     expect(session.surfaceEvents.onPointDrop(pointId, LYON)).toBe(false);
