@@ -104,9 +104,16 @@ function ModeCard({ icon, color, title, subtitle, isOn, onPress }: ModeCardProps
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: 12 },
+  // The rows share the spare height of a tall screen.
+  row: { flexGrow: 1, flexDirection: 'row', gap: 12 },
   cell: { flex: 1 },
-  card: { flexGrow: 1, gap: 2, paddingHorizontal: 14, paddingVertical: 12 },
+  card: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: 2,
+    paddingHorizontal: 14,
+    paddingVertical: 12,
+  },
   header: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -59,5 +59,11 @@ export function HomeScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  content: { gap: 12, paddingTop: 4, paddingBottom: FADE_HEIGHT, paddingHorizontal: PAGE_PADDING },
+  content: {
+    flexGrow: 1,
+    gap: 12,
+    paddingTop: 4,
+    paddingBottom: FADE_HEIGHT,
+    paddingHorizontal: PAGE_PADDING,
+  },
 });
