@@ -109,7 +109,6 @@ const styles = StyleSheet.create({
   cell: { flex: 1 },
   card: {
     flexGrow: 1,
-    justifyContent: 'center',
     gap: 2,
     paddingHorizontal: 14,
     paddingVertical: 12,
@@ -118,6 +117,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
-    marginBottom: 6,
+    marginBottom: 'auto',
+    paddingBottom: 6,
   },
 });
