@@ -1,7 +1,7 @@
 // Writes docs/images, which the README and the manual show.
 import type { Page } from '@playwright/test';
 import { createSampleList } from '../../dev/sampleData/sampleDrive';
-import { openPreview, openTab, test } from '../browser/preview';
+import { openPreview, openTab, pressButton, test } from '../browser/preview';
 import { addSampleLibrary, holdDriveAt } from './sampleLibrary';
 
 const SETTLE_DELAY_MS = 2500;
@@ -9,10 +9,6 @@ const SETTLE_DELAY_MS = 2500;
 async function saveImage(page: Page, name: string): Promise<void> {
   await page.waitForTimeout(SETTLE_DELAY_MS);
   await page.screenshot({ path: `docs/images/${name}.png` });
-}
-
-async function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  await page.getByRole('button', { name }).first().click();
 }
 
 test('the import preview', async ({ page }) => {
@@ -36,8 +32,8 @@ test('the main screens', async ({ page }) => {
   await pressButton(page, 'Duplicates');
   await saveImage(page, 'duplicates');
   await pressButton(page, 'Back');
-  await pressButton(page, 'Categories');
-  await pressButton(page, 'Speed cameras');
+  await pressButton(page, /^Categories/);
+  await pressButton(page, /^Speed cameras/);
   await saveImage(page, 'category');
   await pressButton(page, 'Back');
   await pressButton(page, 'Back');
@@ -46,8 +42,8 @@ test('the main screens', async ({ page }) => {
   await page.getByLabel('Search points').fill('lat > 45 and lon < 10');
   await saveImage(page, 'list');
 
-  await pressButton(page, 'A13 Delft-Zuid');
-  await pressButton(page, 'Show on map');
+  await pressButton(page, /^A13 Delft-Zuid/);
+  await pressButton(page, /^Show on map/);
   await saveImage(page, 'map');
   await pressButton(page, 'Close');
 

@@ -1,8 +1,7 @@
 import { SAMPLE_DRIVE } from '../../dev/sampleData/sampleDrive';
-import { openPreview, openTab } from '../browser/preview';
+import { openPreview, openTab, pressButton } from '../browser/preview';
 import { captureScreen } from './captureScreen';
 import { test } from './phoneTest';
-import { pressButton } from './pressButton';
 import { addSampleLibrary, holdDriveAt, releaseDrive } from './sampleLibrary';
 
 const LONG_NAME = 'Автомагистраль М10 «Россия», съезд на 環状七号線 у торгового центра';

@@ -1,9 +1,8 @@
 import type { Page } from '@playwright/test';
 import { generateCameras } from '../../dev/sampleData/generateCameras';
-import { openPreview } from '../browser/preview';
+import { openPreview, pressButton } from '../browser/preview';
 import { captureScreen } from './captureScreen';
 import { test } from './phoneTest';
-import { pressButton } from './pressButton';
 
 const FRENCH_ROWS = generateCameras(12_000)
   .filter(({ name }) => /Paris|Orléans|Lyon/.test(name))

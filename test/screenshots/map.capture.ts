@@ -1,9 +1,8 @@
 import type { Page } from '@playwright/test';
-import { openPreview, openTab } from '../browser/preview';
+import { openPreview, openTab, pressButton } from '../browser/preview';
 import { clickMarker, waitForTiles } from '../browser/mapPage';
 import { captureScreen } from './captureScreen';
 import { test } from './phoneTest';
-import { pressButton } from './pressButton';
 
 async function captureMap(page: Page, name: string): Promise<void> {
   await waitForTiles(page);

@@ -1,7 +1,6 @@
-import { openPreview, openTab } from '../browser/preview';
+import { openPreview, openTab, pressButton } from '../browser/preview';
 import { captureScreen } from './captureScreen';
 import { test } from './phoneTest';
-import { pressButton } from './pressButton';
 
 test('Settings and its pages', async ({ page }) => {
   await openPreview(page);

@@ -1,8 +1,7 @@
 import type { Page } from '@playwright/test';
-import { openPreview, openTab } from '../browser/preview';
+import { openPreview, openTab, pressButton } from '../browser/preview';
 import { captureScreen } from './captureScreen';
 import { test } from './phoneTest';
-import { pressButton } from './pressButton';
 
 async function addCameras(page: Page, pointCount: number): Promise<void> {
   await page.evaluate(async (count) => {
