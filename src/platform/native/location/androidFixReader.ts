@@ -24,12 +24,12 @@ export function createAndroidFixReader(clock: Clock): (position: Position) => Fi
     previousAgeMs = ageMs;
 
     if (!isNewer) return undefined;
-    if (Math.abs(ageMs) <= MAX_FIX_AGE_MS) return toFix(position, position.timestamp);
-    return isAgeConstant ? toFix(position, now) : undefined;
+    if (Math.abs(ageMs) <= MAX_FIX_AGE_MS) return convertToFix(position, position.timestamp);
+    return isAgeConstant ? convertToFix(position, now) : undefined;
   };
 }
 
-function toFix(position: Position, at: number): Fix {
+function convertToFix(position: Position, at: number): Fix {
   return {
     lat: position.coordinates.latitude,
     lon: position.coordinates.longitude,

@@ -27,7 +27,7 @@ export function createIosFixReader(clock: Clock): IosFixReader {
     for (const location of usableLocations) {
       if (location.timestamp - previousFixAt < intervalS * 1000 - INTERVAL_TOLERANCE_MS) continue;
       previousFixAt = location.timestamp;
-      fixes.push(toFix(location));
+      fixes.push(convertToFix(location));
     }
     return fixes;
   };
@@ -38,7 +38,7 @@ function isValid({ coords }: LocationObject): boolean {
   return coords.accuracy === null || coords.accuracy >= 0;
 }
 
-function toFix({ coords, timestamp }: LocationObject): Fix {
+function convertToFix({ coords, timestamp }: LocationObject): Fix {
   return {
     lat: coords.latitude,
     lon: coords.longitude,
