@@ -2,6 +2,7 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
+import { getNewestEntry } from '../store/library/undoStack';
 import type { SnackbarMessage } from '../store/snackbarStore';
 import { MIN_TARGET_SIZE, PAGE_PADDING, RADII, SHADOWS } from '../theme/metrics';
 import { useColors } from '../theme/theme';
@@ -76,7 +77,7 @@ function useSnackbarActions({
 }: SnackbarMessage): LabelledAction[] {
   const navigation = useNavigation();
   const { changes } = useServices();
-  const newestUndoEntry = useLibrary(({ undoStack }) => undoStack[undoStack.length - 1]);
+  const newestUndoEntry = useLibrary(({ undoStack }) => getNewestEntry(undoStack));
   const actions: LabelledAction[] = [];
   if (editPointId !== undefined) {
     actions.push({

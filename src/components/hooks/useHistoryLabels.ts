@@ -1,3 +1,4 @@
+import { getNewestEntry } from '../../store/library/undoStack';
 import { useLibrary } from './useServices';
 
 interface HistoryLabels {
@@ -8,7 +9,7 @@ interface HistoryLabels {
 /** The labels of the change sets that Undo and Redo would apply; absent for an empty stack. */
 export function useHistoryLabels(): HistoryLabels {
   return {
-    undoLabel: useLibrary(({ undoStack }) => undoStack[undoStack.length - 1]?.label),
-    redoLabel: useLibrary(({ redoStack }) => redoStack[redoStack.length - 1]?.label),
+    undoLabel: useLibrary(({ undoStack }) => getNewestEntry(undoStack)?.label),
+    redoLabel: useLibrary(({ redoStack }) => getNewestEntry(redoStack)?.label),
   };
 }

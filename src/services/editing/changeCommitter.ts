@@ -2,6 +2,7 @@ import type { ChangeSet } from '../../domain/model/changeSet';
 import { formatInteger } from '../../domain/text/format';
 import type { Clock } from '../../platform/Clock';
 import type { ApplyResult } from '../../store/library/libraryStore';
+import { getNewestEntry } from '../../store/library/undoStack';
 import type { SnackbarMessage } from '../../store/snackbarStore';
 import type { Stores } from '../coreServices';
 
@@ -77,7 +78,7 @@ export function createChangeCommitter(
     },
     undo() {
       const { undoStack } = library.getState();
-      const entry = undoStack[undoStack.length - 1];
+      const entry = getNewestEntry(undoStack);
       if (!entry) return false;
       return stepHistory({
         apply: library.undo,
@@ -88,7 +89,7 @@ export function createChangeCommitter(
     },
     redo() {
       const { redoStack } = library.getState();
-      const entry = redoStack[redoStack.length - 1];
+      const entry = getNewestEntry(redoStack);
       if (!entry) return false;
       return stepHistory({
         apply: library.redo,

@@ -2,6 +2,7 @@ import { createStore } from 'zustand/vanilla';
 import { canRunPlan, type ImportMode } from '../../domain/import/importPlan';
 import { getUserMessage } from '../../domain/model/UserFacingError';
 import type { InputFile } from '../../platform/FileAccess';
+import { getNewestEntry } from '../../store/library/undoStack';
 import type { ReadonlyStore } from '../../store/ReadonlyStore';
 import type { CoreServices } from '../coreServices';
 import { runJob, type JobOptions } from '../runJob';
@@ -169,7 +170,7 @@ export function createImporter(core: CoreServices): Importer {
     undo() {
       const changeSet = getState().summary?.changeSet;
       const { undoStack } = library.getState();
-      if (!changeSet || undoStack[undoStack.length - 1] !== changeSet || !changes.undo()) return;
+      if (!changeSet || getNewestEntry(undoStack) !== changeSet || !changes.undo()) return;
       reset();
       // The undo may have raised a notice of its own, which says more.
       if (!snackbar.getState().message) snackbar.show({ text: 'Import undone' });

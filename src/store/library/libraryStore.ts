@@ -7,7 +7,7 @@ import type { Point } from '../../domain/model/point';
 import { createEmitter } from '../emitter';
 import type { ReadonlyStore } from '../ReadonlyStore';
 import { LibraryRecords } from './LibraryRecords';
-import { pushUndoEntry } from './undoStack';
+import { getNewestEntry, pushUndoEntry } from './undoStack';
 
 export interface LibraryState {
   readonly status: 'loading' | 'ready';
@@ -112,7 +112,7 @@ export function createLibraryStore(getPointLimit: () => number): LibraryStore {
 
     undo() {
       const { undoStack, redoStack } = getState();
-      const entry = undoStack[undoStack.length - 1];
+      const entry = getNewestEntry(undoStack);
       if (!entry) return undefined;
       const stacks = { undoStack: undoStack.slice(0, -1), redoStack: [...redoStack, entry] };
       return commitChangeSet(invertChangeSet(entry), stacks);
@@ -120,7 +120,7 @@ export function createLibraryStore(getPointLimit: () => number): LibraryStore {
 
     redo() {
       const { undoStack, redoStack } = getState();
-      const entry = redoStack[redoStack.length - 1];
+      const entry = getNewestEntry(redoStack);
       if (!entry) return undefined;
       const stacks = { undoStack: [...undoStack, entry], redoStack: redoStack.slice(0, -1) };
       return commitChangeSet(entry, stacks);

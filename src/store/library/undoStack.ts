@@ -12,6 +12,11 @@ export function pushUndoEntry(stack: readonly ChangeSet[], changeSet: ChangeSet)
   return entries;
 }
 
+/** The entry that the next undo or redo applies. */
+export function getNewestEntry(stack: readonly ChangeSet[]): ChangeSet | undefined {
+  return stack[stack.length - 1];
+}
+
 function countReferencedPoints(entries: readonly ChangeSet[]): number {
   return entries.reduce((sum, { points }) => sum + points.before.length + points.after.length, 0);
 }

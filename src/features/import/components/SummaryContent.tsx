@@ -9,6 +9,7 @@ import { Section } from '../../../components/Section';
 import { POINT_LIMIT_BY_TIER } from '../../../domain/model/tier';
 import { formatCount } from '../../../domain/text/format';
 import type { ImportSummary } from '../../../services/import/importState';
+import { getNewestEntry } from '../../../store/library/undoStack';
 import { useColors } from '../../../theme/theme';
 import { CountTiles, type CountTileProps } from './CountTiles';
 
@@ -17,7 +18,7 @@ export function SummaryContent({ summary }: { readonly summary: ImportSummary })
   const colors = useColors();
   const { counts, importedCount, skippedCount, changeSet } = summary;
   const canUndo = useLibrary(
-    ({ undoStack }) => changeSet !== undefined && undoStack[undoStack.length - 1] === changeSet,
+    ({ undoStack }) => changeSet !== undefined && getNewestEntry(undoStack) === changeSet,
   );
   const allTiles: CountTileProps[] = [
     { count: counts.added, label: 'added', tone: 'success' },
